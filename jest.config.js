@@ -1,0 +1,65 @@
+/** Packages that ship JSX, Flow or ES modules, which Jest has to compile. */
+const COMPILED_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "@react-navigation",
+  "@?expo",
+  "@gorhom",
+  "@noble",
+  "@shopify/flash-list",
+  "d3-",
+  "internmap",
+  "react-error-boundary",
+  "standard-navigation",
+  "uuid",
+];
+
+const common = {
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  modulePathIgnorePatterns: ["<rootDir>/dist"],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${COMPILED_PACKAGES.join("|")}))`,
+    "/node_modules/react-native-(reanimated|worklets)/plugin/",
+    "/node_modules/@react-native/babel-preset/",
+  ],
+};
+
+/** Tests that render the app, as one platform sees it. */
+function phoneProject(platform, testMatch) {
+  return {
+    ...common,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    resolver: "react-native-worklets/jest/resolver",
+    transform: { "\\.mjs$": "babel-jest" },
+    moduleNameMapper: {
+      ...common.moduleNameMapper,
+      "^@gorhom/bottom-sheet$": "<rootDir>/node_modules/@gorhom/bottom-sheet/src",
+    },
+    setupFiles: ["react-native-gesture-handler/jestSetup"],
+    setupFilesAfterEnv: [
+      "<rootDir>/__tests__/support/setup.ts",
+      "<rootDir>/__tests__/support/setupPhone.ts",
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: "1500MB",
+  projects: [
+    {
+      ...common,
+      displayName: "logic",
+      testMatch: ["<rootDir>/__tests__/**/*.test.ts"],
+      testPathIgnorePatterns: ["<rootDir>/__tests__/adapters/"],
+      setupFilesAfterEnv: ["<rootDir>/__tests__/support/setup.ts"],
+    },
+    phoneProject("ios", [
+      "<rootDir>/__tests__/**/*.test.tsx",
+      "<rootDir>/__tests__/adapters/**/*.test.ts",
+    ]),
+    phoneProject("android", ["<rootDir>/__tests__/{acceptance,adapters}/**/*.test.{ts,tsx}"]),
+  ],
+};
