@@ -1,0 +1,9 @@
+export const MAX_CONNECTED_INSTRUMENTS = 8;
+export const MAX_CHANNELS_PER_INSTRUMENT = 16;
+export const MAX_DESCRIPTION_BYTES = 4 * 1024;
+export const MAX_FIRMWARE_BYTES = 16 * 1024 * 1024;
+export const MAX_NAME_LENGTH = 80;
+export const MAX_NOTES_LENGTH = 10_000;
+export const MAX_CAMPAIGN_DAYS = 30;
+export const MIN_INTERVAL_SECONDS = 1;
+export const MAX_INTERVAL_SECONDS = 600;
