@@ -1,0 +1,49 @@
+import { sql } from "drizzle-orm";
+
+import type { TimeRange } from "@/domain/graph/graphData";
+import type { Campaign } from "@/domain/records/campaign";
+import type { Unit } from "@/domain/units/units";
+
+import type { Handle } from "../database";
+
+export interface SampleColumn {
+  seriesNumber: number;
+  unit: Unit;
+}
+
+export interface SampleRow {
+  at: number;
+  /** One for each column, with a decimal point. A gap is an empty text. */
+  cells: string[];
+}
+
+/** SQLite converts and prints the numbers: it does so off the screen's thread, and far faster. */
+export async function readSampleRows(
+  handle: Handle,
+  campaign: Campaign,
+  columns: SampleColumn[],
+  { from, to }: TimeRange,
+): Promise<SampleRow[]> {
+  if (columns.length === 0) return [];
+  const cases = columns.map(({ seriesNumber, unit: { decimals, factor, offset } }) => {
+    const pattern = `%.${decimals}f`;
+    return sql`WHEN ${seriesNumber} THEN printf(${pattern}, value * ${factor} + ${offset})`;
+  });
+  const rows = await handle.values<[at: number, seriesNumbers: string, texts: string]>(sql`
+    SELECT at, group_concat(series), group_concat(CASE series ${sql.join(cases, sql` `)} ELSE '' END)
+    FROM samples WHERE campaign_key = ${campaign.key} AND at BETWEEN ${from} AND ${to}
+    GROUP BY at ORDER BY at`);
+
+  // Most rows hold the same series as the row before, and so share its places.
+  let placesOf = "";
+  let places: number[] = [];
+  return rows.map(([at, seriesNumbers, texts]) => {
+    if (seriesNumbers !== placesOf) {
+      const present = seriesNumbers.split(",").map(Number);
+      places = columns.map(({ seriesNumber }) => present.indexOf(seriesNumber));
+      placesOf = seriesNumbers;
+    }
+    const values = texts.split(",");
+    return { at, cells: places.map((place) => values[place] ?? "") };
+  });
+}
