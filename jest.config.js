@@ -1,3 +1,6 @@
+// A zone with an offset and summer time, so that date code is tested on more than UTC.
+process.env.TZ = "Europe/Paris";
+
 /** Packages that ship JSX, Flow or ES modules, which Jest has to compile. */
 const COMPILED_PACKAGES = [
   "(jest-)?react-native",

@@ -26,6 +26,8 @@ export interface Database {
 export function handleFor(connection: SqlConnection): Handle {
   return drizzle(
     async (sql, parameters: SqlValue[]) => ({ rows: await connection.execute(sql, parameters) }),
+    undefined,
+    // Drizzle reads `casing` only from its third parameter.
     { casing: "snake_case" },
   );
 }

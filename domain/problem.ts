@@ -27,10 +27,13 @@ export type ProblemCode =
   | "recordMissing"
   | "storageFull"
   | "probesMissing"
+  | "systemMissing"
+  | "refrigerantMissing"
   | "testPressureTooLow"
   | "vacuumNotReached"
   // Documents
   | "printFailed"
+  | "resultMissing"
   | "signatureEmpty"
   | "signatureCaptureFailed"
   // Firmware

@@ -1,7 +1,6 @@
 import { sql } from "drizzle-orm";
 
 import type { Handle } from "../database";
-import { findDefaultOperator, setDefaultOperator } from "../queries/operators";
 import {
   columnList,
   EDITABLE_COLUMNS,
@@ -9,6 +8,7 @@ import {
   RECORD_TABLES,
   type RecordTable,
 } from "./recordTables";
+import { findDefaultOperator, setDefaultOperator } from "../queries/operators";
 
 /** Whose version stays where a record is on both sides and differs. */
 export type Preference = "phone" | "backup";

@@ -1,7 +1,7 @@
 import { and, between, desc, eq, isNotNull } from "drizzle-orm";
 
 import type { TimeRange } from "@/domain/graph/graphData";
-import type { Campaign, CampaignWithJob, Job } from "@/domain/records/campaign";
+import type { Campaign, CampaignWithJob, CheckCampaign, Job } from "@/domain/records/campaign";
 
 import type { Handle } from "../database";
 import { campaigns } from "../schema/campaigns";
@@ -42,19 +42,19 @@ export async function listChecksOfEquipment(
   handle: Handle,
   equipmentId: string,
   { from, to }: TimeRange,
-): Promise<Campaign[]> {
-  return handle
+): Promise<CheckCampaign[]> {
+  const rows = await handle
     .select()
     .from(campaigns)
     .where(
       and(
         eq(campaigns.equipmentId, equipmentId),
-        isNotNull(campaigns.check),
         isNotNull(campaigns.endedAt),
         between(campaigns.startedAt, from, to),
       ),
     )
     .orderBy(desc(campaigns.startedAt));
+  return rows.flatMap(({ check, ...campaign }) => (check ? [{ ...campaign, check }] : []));
 }
 
 export async function setCampaignJob(handle: Handle, id: string, job: Job): Promise<void> {

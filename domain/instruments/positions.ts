@@ -22,7 +22,7 @@ export function settleRivalPositions(channels: Channel[]): Channel[] {
   return channels.map((channel) => {
     if (channel.position === null) return channel;
     const holder = channelAt(latestChoiceFirst, channel.quantity, channel.position);
-    return holder === channel ? channel : { ...channel, position: null };
+    return holder === channel ? channel : { ...channel, position: null, positionChosenAt: null };
   });
 }
 
@@ -31,7 +31,7 @@ function couldBeInAir(position: Position | null): boolean {
 }
 
 /** The other half of a psychrometer: one temperature and one humidity sensor in the same air. */
-function psychrometerPartner(channels: Channel[], channel: Channel): Channel | undefined {
+function psychrometerPartner<Item extends Channel>(channels: Item[], channel: Item) {
   const airSensors = channels.filter(
     ({ instrumentId, quantity }) =>
       instrumentId === channel.instrumentId && ["temperature", "humidity"].includes(quantity),
@@ -45,6 +45,19 @@ export function airTemperatureFor(channels: Channel[], humidity: Channel): Chann
   const partner = psychrometerPartner(channels, humidity);
   if (partner && couldBeInAir(partner.position)) return partner;
   return humidity.position ? channelAt(channels, "temperature", humidity.position) : undefined;
+}
+
+/** The sensors to ask about. A psychrometer is asked once, for its temperature and its humidity. */
+export function unplacedSensors<Item extends Channel>(channels: Item[]): Item[][] {
+  const unplaced = channels.filter(
+    ({ quantity, position, positionChosenAt }) =>
+      position === null && positionChosenAt === null && POSITIONS_BY_QUANTITY[quantity].length > 0,
+  );
+  return unplaced.flatMap((channel) => {
+    const partner = psychrometerPartner(channels, channel);
+    if (!partner || !unplaced.includes(partner)) return [[channel]];
+    return channel.quantity === "humidity" ? [[partner, channel]] : [];
+  });
 }
 
 export interface PositionMove {

@@ -34,6 +34,10 @@ export type Lack =
 
 export type Outcome = number | Lack;
 
+export function numberOf(outcome: Outcome | undefined): number | null {
+  return typeof outcome === "number" ? outcome : null;
+}
+
 export interface Calculated {
   series: Series;
   outcome: Outcome;

@@ -41,7 +41,10 @@ export interface SeriesValue {
   value: number;
 }
 
-export function channelSeries(channel: Channel, { kind, model, serial }: Instrument): Series {
+export function channelSeries(
+  channel: Channel,
+  { kind, model, serial }: Omit<SeriesSource, "label">,
+): Series {
   return {
     key: channel.id,
     quantity: channel.quantity,

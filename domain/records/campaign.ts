@@ -31,6 +31,10 @@ export interface Campaign extends Job, Conditions {
   check: Check | null;
 }
 
+export interface CheckCampaign extends Campaign {
+  check: Check;
+}
+
 export interface CampaignWithJob extends Campaign {
   customer: Customer | null;
   equipment: Equipment | null;

@@ -1,0 +1,69 @@
+import { createStore } from "zustand/vanilla";
+
+import type { Check } from "@/domain/checks/check";
+import { Problem } from "@/domain/problem";
+import type { Job } from "@/domain/records/campaign";
+
+import type { Core } from "../core";
+import { type ChargePlan, createChargeGuide } from "./chargeGuide";
+import { createEvacuationGuide, type EvacuationPlan } from "./evacuationGuide";
+import type { HoldGuide, HoldProgress } from "./holdGuide";
+import { createTightnessGuide, type TightnessPlan } from "./tightnessGuide";
+import type { Live } from "../live/live";
+import type { Guide } from "../recording/guide";
+import type { Recorder } from "../recording/recorder";
+
+export type CheckPlan = TightnessPlan | EvacuationPlan | ChargePlan;
+
+interface ChecksState {
+  /** The running check. */
+  check: Check | null;
+  hold: HoldProgress | null;
+}
+
+/** Runs a guided check as an ordinary campaign at a one-second interval. */
+export function createChecks({ ports, clock }: Core, live: Live, recorder: Recorder) {
+  const store = createStore<ChecksState>(() => ({ check: null, hold: null }));
+  let running: (Guide & Partial<HoldGuide>) | null = null;
+
+  function show(): void {
+    store.setState({ check: running?.check() ?? null, hold: running?.progress?.() ?? null });
+  }
+
+  function guideFor(plan: CheckPlan): Guide {
+    switch (plan.kind) {
+      case "tightness":
+        return createTightnessGuide(plan, live);
+      case "evacuation":
+        return createEvacuationGuide(plan, live, ports.vibrator);
+      case "charge":
+        if (live.store.getState().outcomes.superheat === "refrigerant") {
+          throw new Problem("refrigerantMissing");
+        }
+        return createChargeGuide(plan, live.snapshotAt(clock.now()).values);
+    }
+  }
+
+  recorder.store.subscribe(({ recording }) => {
+    if (!recording) running = null;
+    show();
+  });
+
+  return {
+    store,
+
+    async start(plan: CheckPlan, job: Job): Promise<void> {
+      const guide = guideFor(plan);
+      // Nitrogen has no saturation temperature.
+      const conditions = plan.kind === "tightness" ? { refrigerant: null } : {};
+      await recorder.start({ job, intervalSeconds: 1, durationSeconds: null, conditions, guide });
+      running = guide;
+      show();
+    },
+
+    beginHold: () => {
+      running?.beginHold?.();
+      show();
+    },
+  };
+}
