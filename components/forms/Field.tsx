@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SPACE } from "@/constants/design";
+
+import { AppText } from "../base/AppText";
+import { Aside } from "../base/Aside";
+
+export interface FieldWords {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+/** A label above a control, with its error or hint below. */
+export function Field({ label, hint, error, children }: FieldWords & { children: ReactNode }) {
+  return (
+    <View style={styles.field}>
+      <AppText variant="label" style={styles.words}>
+        {label}
+      </AppText>
+      {children}
+      {error ? (
+        <AppText role="alert" aria-live="polite" variant="label" ink="danger" style={styles.words}>
+          {error}
+        </AppText>
+      ) : null}
+      {hint && !error ? <Aside>{hint}</Aside> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  words: { marginHorizontal: SPACE.tiny },
+});

@@ -1,0 +1,34 @@
+import { useFormat } from "@/contexts/FormatContext";
+
+import { InputBox } from "./InputBox";
+import { Icon } from "../base/Icon";
+import { RoundButton } from "../base/RoundButton";
+
+interface Props {
+  label: string;
+  value: string;
+  onChange: (text: string) => void;
+}
+
+const MAX_SEARCH_LENGTH = 200;
+
+export function SearchBox({ label, value, onChange }: Props) {
+  const { t } = useFormat();
+  const clear = (
+    <RoundButton isBare icon="close" label={t("common.clear")} onPress={() => onChange("")} />
+  );
+  return (
+    <InputBox
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      value={value}
+      onChangeText={onChange}
+      maxLength={MAX_SEARCH_LENGTH}
+      autoCorrect={false}
+      returnKeyType="search"
+      before={<Icon name="magnify" ink="quietText" />}
+      after={value !== "" && clear}
+    />
+  );
+}
