@@ -1,9 +1,8 @@
 import { createHash } from "node:crypto";
 
-import { and, eq } from "drizzle-orm";
-
 import { newestOf, VERSION_PATTERN } from "@/domain/firmware/version";
 import { MAX_FIRMWARE_BYTES } from "@/domain/limits";
+import { and, eq } from "drizzle-orm";
 
 import type { FeedDatabase } from "./database";
 import { packages } from "./schema";
