@@ -8,6 +8,7 @@ declare namespace NodeJS {
     PUBLIC_URL?: string;
     INIT_CWD?: string;
 
+    CI?: string;
     CHROMIUM_PATH?: string;
     PATH?: string;
   }

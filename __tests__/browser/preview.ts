@@ -81,6 +81,8 @@ export const test = base.extend({
     const errors = [];
     page.on("pageerror", (error) => errors.push(error.message));
     page.on("console", (message) => message.type() === "error" && errors.push(message.text()));
+    // Cuts the page off from Metro, so that saving a file does not reload it mid-test.
+    await page.routeWebSocket(/./, () => undefined);
     await page.goto("/");
 
     await run(createPreview(page, locale.slice(0, 2)));
