@@ -17,6 +17,12 @@ export async function hasBluetoothPermissions(): Promise<boolean> {
   return granted.every(Boolean);
 }
 
+/** Before Android 12 only a scan needs the user's permission, and a link needs none. */
+export async function mayConnect(): Promise<boolean> {
+  if (Platform.OS !== "android" || Platform.Version < ANDROID_12) return true;
+  return PermissionsAndroid.check("android.permission.BLUETOOTH_CONNECT");
+}
+
 export async function askForBluetoothPermissions(): Promise<void> {
   if (await hasBluetoothPermissions()) return;
   await PermissionsAndroid.requestMultiple(neededPermissions());

@@ -6,8 +6,10 @@ import { type BleConnection, BleFailure, type ConnectOptions } from "@/ports/ble
 import { withDeadline } from "@/utils/deadline";
 import { clamp } from "@/utils/statistics";
 
+import { mayConnect } from "./androidPermissions";
 import { toBleFailure } from "./failures";
 
+const DEFAULT_MTU = 23;
 const WANTED_MTU = 247;
 const ATT_HEADER_BYTES = 3;
 const PAYLOAD_BYTES = { least: 20, most: 512 };
@@ -20,17 +22,27 @@ async function cancel(manager: BleManager, bleId: string): Promise<void> {
   await withDeadline(cancelling, TIMEOUTS_MS.command, timedOut).catch(() => undefined);
 }
 
+/** Asked on its own: as an option of the connect, a refusal would cost the link on Android. */
+async function negotiateMtu(manager: BleManager, bleId: string): Promise<number> {
+  try {
+    return (await manager.requestMTUForDevice(bleId, WANTED_MTU)).mtu;
+  } catch {
+    return DEFAULT_MTU;
+  }
+}
+
 /** Returns the MTU. Services are discovered every time: a disconnect discards them. */
 async function establish(manager: BleManager, bleId: string, options: ConnectOptions) {
   if ((await manager.state()) !== State.PoweredOn) throw new BleFailure("unavailable");
+  if (!(await mayConnect())) throw new BleFailure("unavailable");
   try {
     await manager.connectToDevice(bleId, {
       timeout: options.timeoutMs,
-      requestMTU: WANTED_MTU,
       ...(options.refreshServices && { refreshGatt: "OnConnected" }),
     });
     const discovery = manager.discoverAllServicesAndCharacteristicsForDevice(bleId);
-    return (await withDeadline(discovery, TIMEOUTS_MS.connect, timedOut)).mtu;
+    await withDeadline(discovery, TIMEOUTS_MS.connect, timedOut);
+    return await withDeadline(negotiateMtu(manager, bleId), TIMEOUTS_MS.command, timedOut);
   } catch (error) {
     await cancel(manager, bleId);
     throw toBleFailure(error);

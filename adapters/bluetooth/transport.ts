@@ -10,10 +10,13 @@ import { toBleFailure } from "./failures";
 /** Android scans lazily by default, and iOS reports each device only once. */
 const SCAN_OPTIONS = { scanMode: ScanMode.LowLatency, allowDuplicates: true };
 
+/** What iOS reports when it could not measure the signal. */
+const UNKNOWN_RSSI = 127;
+
 function toScanResult({ id, rssi, manufacturerData }: Device): ScanResult {
   return {
     bleId: id,
-    rssi,
+    rssi: rssi === UNKNOWN_RSSI ? null : rssi,
     manufacturerData: manufacturerData ? toByteArray(manufacturerData) : null,
   };
 }
