@@ -1,16 +1,8 @@
-const fs = require("node:fs/promises");
-const path = require("node:path");
+const { AndroidConfig, withAndroidManifest } = require("expo/config-plugins");
 
-const { AndroidConfig, withAndroidManifest, withDangerousMod } = require("expo/config-plugins");
+const withAndroidResource = require("./withAndroidResource");
 
 const RULES = "data_extraction_rules";
-
-async function copyRules(mod) {
-  const folder = path.join(mod.modRequest.platformProjectRoot, "app/src/main/res/xml");
-  await fs.mkdir(folder, { recursive: true });
-  await fs.copyFile(path.join(__dirname, `${RULES}.xml`), path.join(folder, `${RULES}.xml`));
-  return mod;
-}
 
 function nameRules(manifest) {
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest.modResults);
@@ -20,5 +12,6 @@ function nameRules(manifest) {
 
 /** From Android 12 on, `allowBackup: false` alone does not keep the records from being copied off. */
 module.exports = function withoutDeviceTransfer(config) {
-  return withAndroidManifest(withDangerousMod(config, ["android", copyRules]), nameRules);
+  const withRules = withAndroidResource(config, { type: "xml", name: RULES });
+  return withAndroidManifest(withRules, nameRules);
 };
