@@ -1,11 +1,12 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { printToFileAsync } from "expo-print";
+import { type FilePrintOptions, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
+import type { Paper } from "@/domain/records/document";
 import type { FilePicker, Printer, ShareSheet } from "@/ports/documents";
 
-import { MARGIN_POINTS, PAPER_POINTS, withPageRule } from "./paper";
+import { MARGIN_POINTS, PAPER_POINTS, withPageRule, withTrueScale } from "./paper";
 
 const MARGINS = {
   top: MARGIN_POINTS,
@@ -14,12 +15,17 @@ const MARGINS = {
   left: MARGIN_POINTS,
 };
 
+/** iOS takes margins only as an option, Android only from the page's own CSS. */
+function pageOptions(html: string, paper: Paper): FilePrintOptions {
+  if (Platform.OS === "ios") return { html: withTrueScale(html, paper), margins: MARGINS };
+  // Without `textZoom`, the document's text follows the phone's font size setting.
+  return { html: withPageRule(html, paper), textZoom: 100 };
+}
+
 export const printer: Printer = {
   async printToPdf(html, paper) {
-    // iOS takes margins only as an option, Android only from the page's own CSS.
-    const page =
-      Platform.OS === "ios" ? { html, margins: MARGINS } : { html: withPageRule(html, paper) };
-    return (await printToFileAsync({ ...page, ...PAPER_POINTS[paper] })).uri;
+    const { uri } = await printToFileAsync({ ...pageOptions(html, paper), ...PAPER_POINTS[paper] });
+    return uri;
   },
 };
 
