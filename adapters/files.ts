@@ -16,7 +16,8 @@ export const files: Files = {
     directoryOf(folder)
       .list()
       .map(({ name }) => name),
-  sizeInBytes: (uri) => new File(uri).size,
+  // Whatever its type says, the size of a missing file is null.
+  sizeInBytes: (uri) => new File(uri).size ?? 0,
   freeBytes: () => Paths.availableDiskSpace,
 
   create(uri) {
