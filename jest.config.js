@@ -18,6 +18,7 @@ const COMPILED_PACKAGES = [
 ];
 
 const common = {
+  transform: { "\\.mjs$": "babel-jest" },
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
   modulePathIgnorePatterns: ["<rootDir>/dist"],
   transformIgnorePatterns: [
@@ -35,7 +36,6 @@ function phoneProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     testMatch,
     resolver: "react-native-worklets/jest/resolver",
-    transform: { "\\.mjs$": "babel-jest" },
     moduleNameMapper: {
       ...common.moduleNameMapper,
       "^@gorhom/bottom-sheet$": "<rootDir>/node_modules/@gorhom/bottom-sheet/src",
@@ -55,6 +55,7 @@ module.exports = {
     {
       ...common,
       displayName: "logic",
+      transform: { ...common.transform, "\\.[jt]s$": "babel-jest" },
       testMatch: ["<rootDir>/__tests__/**/*.test.ts"],
       testPathIgnorePatterns: ["<rootDir>/__tests__/adapters/"],
       setupFilesAfterEnv: ["<rootDir>/__tests__/support/setup.ts"],

@@ -3,7 +3,6 @@ const MAGNUS_CELSIUS = 243.12;
 const VAPOUR_BAR_AT_FREEZING = 0.006112;
 const WATER_TO_AIR_MOLAR_MASS = 0.621945;
 
-const DEEPEST_WET_BULB_DEPRESSION_K = 50;
 const WET_BULB_PRECISION_K = 0.0005;
 
 function isPossibleAir(celsius: number, humidityPercent: number): boolean {
@@ -37,23 +36,23 @@ function humidityRatioFromWetBulb(dry: number, wet: number, atmosphereBar: numbe
   return ((2501 - 2.326 * wet) * atWick - 1.006 * (dry - wet)) / (2501 + 1.86 * dry - 4.186 * wet);
 }
 
-/** Solves the psychrometric equation by bisection. Null for air at or near boiling. */
+/** Solves the psychrometric equation by bisection from the dew point up. Null at or above boiling. */
 export function wetBulbCelsius(
   celsius: number,
   humidityPercent: number,
   atmosphereBar: number,
 ): number | null {
   const isBelowBoiling = saturatedVapourBar(celsius) < atmosphereBar;
-  if (!isPossibleAir(celsius, humidityPercent) || !isBelowBoiling) return null;
+  const dewPoint = dewPointCelsius(celsius, humidityPercent);
+  if (dewPoint === null || !isBelowBoiling) return null;
 
   const vapourBar = (saturatedVapourBar(celsius) * humidityPercent) / 100;
   const actualRatio = humidityRatio(vapourBar, atmosphereBar);
   const isTooWarm = (wet: number) =>
     humidityRatioFromWetBulb(celsius, wet, atmosphereBar) > actualRatio;
 
-  let low = celsius - DEEPEST_WET_BULB_DEPRESSION_K;
+  let low = dewPoint;
   let high = celsius;
-  if (isTooWarm(low)) return null;
   while (high - low > WET_BULB_PRECISION_K) {
     const middle = (low + high) / 2;
     if (isTooWarm(middle)) high = middle;

@@ -36,7 +36,11 @@ export const MOST_TEMPERATURE_SWING_K = 10;
 const ZERO_CELSIUS_K = 273.15;
 
 /** In a closed volume, absolute pressure follows absolute temperature. */
-function expectedGaugeBar(start: TightnessPoint, celsius: number, atmosphereBar: number): number {
+export function expectedGaugeBar(
+  start: TightnessPoint,
+  celsius: number,
+  atmosphereBar: number,
+): number {
   const ratio = (celsius + ZERO_CELSIUS_K) / (start.celsius + ZERO_CELSIUS_K);
   return (start.gaugeBar + atmosphereBar) * ratio - atmosphereBar;
 }

@@ -1,5 +1,6 @@
 import {
   createTightnessHold,
+  expectedGaugeBar,
   judgeTightnessHold,
   LEAST_TEST_BAR,
   type TightnessCriteria,
@@ -53,8 +54,9 @@ export function createTightnessGuide(plan: TightnessPlan, live: Live): HoldGuide
 
       hold.add({ seconds, gaugeBar, celsius });
       outcome = judgeTightnessHold(hold, criteria);
-      const value = outcome.figures?.expectedBar;
-      return { ownValues: value === undefined ? [] : [{ series: expected, value }], isOver };
+      if (!outcome.figures) return { ownValues: [], isOver };
+      const value = expectedGaugeBar(outcome.figures.start, celsius, criteria.atmosphereBar);
+      return { ownValues: [{ series: expected, value }], isOver };
     },
   };
 }
