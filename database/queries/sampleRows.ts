@@ -27,7 +27,9 @@ export async function readSampleRows(
   if (columns.length === 0) return [];
   const cases = columns.map(({ seriesNumber, unit: { decimals, factor, offset } }) => {
     const pattern = `%.${decimals}f`;
-    return sql`WHEN ${seriesNumber} THEN printf(${pattern}, value * ${factor} + ${offset})`;
+    // A number may be bound as a float, which is slower to compare with each row's integer.
+    return sql`WHEN CAST(${seriesNumber} AS INTEGER)
+               THEN printf(${pattern}, value * ${factor} + ${offset})`;
   });
   const rows = await handle.values<[at: number, seriesNumbers: string, texts: string]>(sql`
     SELECT at, group_concat(series), group_concat(CASE series ${sql.join(cases, sql` `)} ELSE '' END)
