@@ -38,9 +38,18 @@ const PANEL_ORDER: SeriesQuantity[] = [
 /** Steps smaller than this many pixels cannot be seen. */
 const VISIBLE_STEP = 0.5;
 
+/** By tenths of a pixel, of which a plot has only a few thousand. */
+const coordinateTexts: string[] = [];
+
+/** Prints each coordinate once: printing numbers is otherwise most of the work of a redraw. */
+function coordinate(pixels: number): string {
+  const tenths = Math.round(pixels * 10);
+  return (coordinateTexts[tenths] ??= (tenths / 10).toFixed(1));
+}
+
 /** An SVG path through each span's extremes. Level stretches become one stroke. */
 function pathOf(spans: Span[], xOf: (at: number) => number, yOf: ValueAxis["yOf"]): string {
-  const point = (at: number, y: number) => `${xOf(at).toFixed(1)} ${y.toFixed(1)}`;
+  const point = (at: number, y: number) => `${coordinate(xOf(at))} ${coordinate(y)}`;
   let path = "";
   let penY = 0;
   let levelUntil: number | null = null;
