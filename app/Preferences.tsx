@@ -1,7 +1,7 @@
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { type ReactNode, useEffect } from "react";
-import { useColorScheme } from "react-native";
+import { Appearance, useColorScheme } from "react-native";
 import { useStore } from "zustand";
 
 import { DARK, LIGHT } from "@/constants/palettes";
@@ -22,6 +22,11 @@ export function Preferences({
   const systemAppearance = useColorScheme();
   const palette =
     (appearance === "system" ? systemAppearance : appearance) === "dark" ? DARK : LIGHT;
+
+  // Alerts, the keyboard and the share sheet are drawn by the system.
+  useEffect(() => {
+    Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance);
+  }, [appearance]);
 
   // The window behind the app shows while the phone turns.
   useEffect(() => void setBackgroundColorAsync(palette.page), [palette]);

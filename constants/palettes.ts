@@ -23,6 +23,8 @@ export const LIGHT = {
   danger: "#9E1F10",
   onDanger: "#FFFFFF",
   info: "#1A4A92",
+  /** What stands behind text of each tone. */
+  tints: { good: "#0B8F7E1F", caution: "#FBBF2433", danger: "#E0442F1F", info: "#2F6FCB1F" },
 
   /** The first two are low side and high side. */
   lines: ["#1A4A92", "#C93670", "#04705F", "#A06A00", "#5B47E0", "#4A4A54"],
@@ -53,16 +55,17 @@ export const DARK: Palette = {
   danger: "#FF6B57",
   onDanger: "#0A0A0C",
   info: "#9EC5FF",
+  tints: { good: "#5EEAD41F", caution: "#FBBF241F", danger: "#FF6B571F", info: "#9EC5FF1F" },
 
   lines: ["#7CC4FF", "#FF8FB8", "#5EEAD4", "#FFC145", "#A99BFF", "#C9C9D1"],
 };
 
-export type Tone = "good" | "caution" | "danger" | "info" | "quietText";
+export type Tone = keyof Palette["tints"];
 
 /** The colours that text and icons may take. */
-export type Ink = Tone | "text" | "page" | "onAccent" | "onDanger";
+export type Ink = Tone | "text" | "quietText" | "page" | "onAccent" | "onDanger";
 
-/** A tone at 12 %, to stand behind text of that tone. */
-export function tintOf(colour: string): string {
+/** A colour at 12 %, for the unfilled part of a bar or a dial. */
+export function faint(colour: string): string {
   return `${colour}1F`;
 }

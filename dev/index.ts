@@ -20,4 +20,7 @@ const launcher = createLauncher({
     : simulator.firmwareFeed,
 });
 
+// The recording service needs this permission, even for a radio that is simulated.
+if (Platform.OS === "android") void phone.radio.requestPermission();
+
 registerRootComponent(() => createElement(DevApp, { launcher, simulator }));

@@ -548,6 +548,7 @@ export const de: Catalogue = {
       isolateNow: "Unter {{limit}}. Sperren Sie die Pumpe ab, wenn Sie so weit sind.",
       overLimit: "Der Druck ist über den Grenzwert gestiegen",
       keepWatching: "Weiter halten, um Feuchte von einem Leck zu unterscheiden.",
+      decay: "Anstieg, letzte 5 min",
       rise: "Anstieg seit Absperren",
       pass: "Blieb bei abgesperrter Pumpe {{duration}} lang bei höchstens {{limit}}.",
       fail: "Stieg innerhalb von {{duration}} nach dem Absperren über {{limit}}.",

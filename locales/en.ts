@@ -536,6 +536,7 @@ export const en = {
       isolateNow: "Below {{limit}}. When you are ready, isolate the pump.",
       overLimit: "The vacuum has risen over the limit",
       keepWatching: "Let the hold run on to tell moisture from a leak.",
+      decay: "Decay, last 5 min",
       rise: "Rise since isolation",
       pass: "Stayed at or under {{limit}} for {{duration}} with the pump isolated.",
       fail: "Rose over {{limit}} within {{duration}} of isolating the pump.",

@@ -544,6 +544,7 @@ export const es: Catalogue = {
       isolateNow: "Por debajo de {{limit}}. Aísle la bomba cuando quiera.",
       overLimit: "La presión ha superado el límite",
       keepWatching: "Siga esperando para distinguir humedad de fuga.",
+      decay: "Subida, últimos 5 min",
       rise: "Subida desde el aislamiento",
       pass: "Se mantuvo en {{limit}} o menos durante {{duration}} con la bomba aislada.",
       fail: "Superó {{limit}} en un plazo de {{duration}} tras aislar la bomba.",

@@ -546,6 +546,7 @@ export const fr: Catalogue = {
       isolateNow: "Sous {{limit}}. Isolez la pompe quand vous le souhaitez.",
       overLimit: "La pression a dépassé la limite",
       keepWatching: "Poursuivez le maintien pour distinguer humidité et fuite.",
+      decay: "Remontée sur 5 min",
       rise: "Hausse depuis l’isolement",
       pass: "Resté à {{limit}} ou moins pendant {{duration}}, pompe isolée.",
       fail: "Remonté au-dessus de {{limit}} en {{duration}} au plus après l’isolement de la pompe.",

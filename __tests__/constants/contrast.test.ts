@@ -1,4 +1,4 @@
-import { DARK, LIGHT, tintOf } from "@/constants/palettes";
+import { DARK, LIGHT } from "@/constants/palettes";
 
 const channelsOf = (hex) => hex.match(/\w\w/g).map((pair) => parseInt(pair, 16) / 255);
 
@@ -22,7 +22,8 @@ function contrast(ink, ...ground) {
   return (light + 0.05) / (dark + 0.05);
 }
 
-const TONES = ["good", "caution", "danger", "info", "quietText"];
+const TONES = ["good", "caution", "danger", "info"];
+const INKS = ["text", "quietText", ...TONES];
 const GROUNDS = ["page", "card", "floating", "control"];
 const pairs = (inks, grounds) => inks.flatMap((ink) => grounds.map((ground) => [ink, ground]));
 
@@ -32,7 +33,7 @@ it("measures black on white as 21", () => {
 
 describe.each(Object.entries({ light: LIGHT, dark: DARK }))("in the %s palette", (_, palette) => {
   const SOLID_PAIRS = [
-    ...pairs(["text", ...TONES], GROUNDS),
+    ...pairs(INKS, GROUNDS),
     ["onAccent", "accent"],
     ["onDanger", "danger"],
     ["page", "text"],
@@ -43,18 +44,18 @@ describe.each(Object.entries({ light: LIGHT, dark: DARK }))("in the %s palette",
   });
 
   it.each(pairs(TONES, GROUNDS))("a %s badge on %s reaches 4.5", (tone, ground) => {
-    expect(contrast(palette[tone], palette[ground], tintOf(palette[tone]))).toBeGreaterThanOrEqual(
+    expect(contrast(palette[tone], palette[ground], palette.tints[tone])).toBeGreaterThanOrEqual(
       4.5,
     );
   });
 
   it.each(TONES)("quiet text on a %s banner reaches 4.5", (tone) => {
     expect(
-      contrast(palette.quietText, palette.floating, tintOf(palette[tone])),
+      contrast(palette.quietText, palette.floating, palette.tints[tone]),
     ).toBeGreaterThanOrEqual(4.5);
   });
 
-  it.each(TONES)("%s text at the centre of the page's glow reaches 4.5", (ink) => {
+  it.each(INKS)("%s text at the centre of the page's glow reaches 4.5", (ink) => {
     expect(contrast(palette[ink], palette.page, `${palette.accent}38`)).toBeGreaterThanOrEqual(4.5);
   });
 

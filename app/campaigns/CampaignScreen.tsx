@@ -52,7 +52,7 @@ export function CampaignScreen({ route, navigation }: ScreenProps<"Campaign">) {
       isFullWidth
       title={title}
       subtitle={dotted(subtitle, when)}
-      accessory={<CampaignBadge campaign={campaign} />}
+      accessory={!campaign.check && <CampaignBadge campaign={campaign} />}
       footer={<CampaignActions campaignId={campaignId} />}
     >
       <TwoColumns first={<CampaignResults campaign={campaign} />}>

@@ -37,6 +37,9 @@ declare module "@react-navigation/native" {
   interface RootNavigator extends RootStack {}
 }
 
+/** Swiping back starts only at the screen's edge, or it would take every drag on a graph. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function RootNavigator() {
   const { isDark, page } = usePalette();
   const theme = {
@@ -47,7 +50,7 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer theme={theme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
 
         <Stack.Screen name="Instrument" component={InstrumentScreen} />

@@ -2,7 +2,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { BUTTON_HEIGHT, RADIUS, SPACE } from "@/constants/design";
-import { type Ink, tintOf } from "@/constants/palettes";
+import type { Ink } from "@/constants/palettes";
 import { themedStyles, usePalette } from "@/contexts/PaletteContext";
 
 import { AppText } from "./AppText";
@@ -57,6 +57,6 @@ const useThemed = themedStyles((palette) => ({
   },
   main: { backgroundColor: palette.accent },
   outlined: { backgroundColor: palette.page, borderWidth: 1, borderColor: palette.fieldOutline },
-  destructive: { backgroundColor: tintOf(palette.danger) },
+  destructive: { backgroundColor: palette.tints.danger },
   label: { textAlign: "center" },
 }));

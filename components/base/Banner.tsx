@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { RADIUS, SPACE } from "@/constants/design";
-import { tintOf, type Tone } from "@/constants/palettes";
+import type { Tone } from "@/constants/palettes";
 import { useFormat } from "@/contexts/FormatContext";
 import { usePalette } from "@/contexts/PaletteContext";
 
@@ -28,7 +28,7 @@ interface Props {
 
 export function Banner({ tone, icon, title, detail, action, onDismiss }: Props) {
   const { t } = useFormat();
-  const tint = tintOf(usePalette()[tone]);
+  const tint = usePalette().tints[tone];
   return (
     <View
       role="alert"

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from "react-native";
 
 import { RADIUS } from "@/constants/design";
-import { tintOf, type Tone } from "@/constants/palettes";
+import type { Tone } from "@/constants/palettes";
 import { usePalette } from "@/contexts/PaletteContext";
 
 import { Icon, type IconName } from "./Icon";
 
 export function IconDisc({ icon, tone = "info" }: { icon: IconName; tone?: Tone }) {
-  const backgroundColor = tintOf(usePalette()[tone]);
+  const backgroundColor = usePalette().tints[tone];
   return (
     <View style={[styles.disc, { backgroundColor }]}>
       <Icon name={icon} ink={tone} />

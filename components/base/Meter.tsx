@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { RADIUS } from "@/constants/design";
-import { type Ink, tintOf } from "@/constants/palettes";
+import { faint, type Ink } from "@/constants/palettes";
 import { usePalette } from "@/contexts/PaletteContext";
 import { clamp } from "@/utils/statistics";
 
@@ -23,7 +23,7 @@ export function Meter({ label, fraction, ink = "info" }: Props) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.bar, { backgroundColor: tintOf(colour) }]}
+      style={[styles.bar, { backgroundColor: faint(colour) }]}
     >
       <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colour }]} />
     </View>

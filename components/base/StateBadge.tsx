@@ -1,13 +1,13 @@
 import { StyleSheet, View } from "react-native";
 
 import { RADIUS } from "@/constants/design";
-import { tintOf, type Tone } from "@/constants/palettes";
+import type { Tone } from "@/constants/palettes";
 import { usePalette } from "@/contexts/PaletteContext";
 
 import { AppText } from "./AppText";
 
 export function StateBadge({ label, tone }: { label: string; tone: Tone }) {
-  const backgroundColor = tintOf(usePalette()[tone]);
+  const backgroundColor = usePalette().tints[tone];
   return (
     <View style={[styles.badge, { backgroundColor }]}>
       <AppText variant="badge" ink={tone} maxFontSizeMultiplier={1.3}>

@@ -15,8 +15,9 @@ import { useTask } from "@/hooks/useTask";
 import { withDeadline } from "@/utils/deadline";
 
 import { ActionButton } from "../base/ActionButton";
-import { AppText } from "../base/AppText";
+import { Aside } from "../base/Aside";
 import { ButtonRow } from "../base/ButtonRow";
+import { ErrorText } from "../forms/ErrorText";
 import { FloatingSheet } from "../sheets/FloatingSheet";
 
 interface Props {
@@ -97,9 +98,11 @@ export function SigningSheet({ onSigned, onDone, onClosed }: Props) {
           </Svg>
         </View>
       </GestureDetector>
-      <AppText aria-live="polite" variant="label" ink={problem ? "danger" : "quietText"}>
-        {t(problem ? `problems.${problem}` : "certificates.signHere")}
-      </AppText>
+      {problem ? (
+        <ErrorText>{t(`problems.${problem}`)}</ErrorText>
+      ) : (
+        <Aside>{t("certificates.signHere")}</Aside>
+      )}
     </FloatingSheet>
   );
 }

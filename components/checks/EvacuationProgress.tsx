@@ -55,7 +55,7 @@ export function EvacuationProgress({
       {graph}
       {secondsLeft !== null && (
         <Grid columns={2}>
-          <FigureTile label={t("calculations.vacuumDecay")} {...decay} />
+          <FigureTile label={t("checks.evacuation.decay")} {...decay} />
           <FigureTile
             label={t("checks.evacuation.rise")}
             value={value("vacuum", rise)}

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { RADIUS } from "@/constants/design";
-import { tintOf } from "@/constants/palettes";
+import { faint } from "@/constants/palettes";
 import { themedStyles } from "@/contexts/PaletteContext";
 import type { Band } from "@/domain/checks/chargeHint";
 import { clamp } from "@/utils/statistics";
@@ -24,7 +24,7 @@ const useThemed = themedStyles((palette) => ({
     marginVertical: 6,
     alignItems: "center",
     borderRadius: RADIUS.pill,
-    backgroundColor: tintOf(palette.onAccent),
+    backgroundColor: faint(palette.onAccent),
   },
   band: {
     width: "33.3%",

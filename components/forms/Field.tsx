@@ -5,6 +5,7 @@ import { SPACE } from "@/constants/design";
 
 import { AppText } from "../base/AppText";
 import { Aside } from "../base/Aside";
+import { ErrorText } from "./ErrorText";
 
 export interface FieldWords {
   label: string;
@@ -16,15 +17,11 @@ export interface FieldWords {
 export function Field({ label, hint, error, children }: FieldWords & { children: ReactNode }) {
   return (
     <View style={styles.field}>
-      <AppText variant="label" style={styles.words}>
+      <AppText variant="label" style={styles.label}>
         {label}
       </AppText>
       {children}
-      {error ? (
-        <AppText role="alert" aria-live="polite" variant="label" ink="danger" style={styles.words}>
-          {error}
-        </AppText>
-      ) : null}
+      {error ? <ErrorText>{error}</ErrorText> : null}
       {hint && !error ? <Aside>{hint}</Aside> : null}
     </View>
   );
@@ -32,5 +29,5 @@ export function Field({ label, hint, error, children }: FieldWords & { children:
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  words: { marginHorizontal: SPACE.tiny },
+  label: { marginHorizontal: SPACE.tiny },
 });

@@ -29,7 +29,6 @@ export function InputBox({ before, after, hasError, inputRef, style, ...rest }: 
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         placeholderTextColor={palette.quietText}
-        keyboardAppearance={palette.isDark ? "dark" : "light"}
         maxFontSizeMultiplier={1.6}
         style={[styles.input, rest.multiline && styles.multiline, style]}
         {...rest}

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
-import { tintOf } from "@/constants/palettes";
+import { faint } from "@/constants/palettes";
 import { clamp } from "@/utils/statistics";
 
 const RADIUS = 61;
@@ -42,7 +42,7 @@ export function Dial({
         strokeLinecap="round"
         style={styles.arcs}
       >
-        <Path d={arcPath(1)} stroke={tintOf(colour)} />
+        <Path d={arcPath(1)} stroke={faint(colour)} />
         {filled > 0 && <Path d={arcPath(filled)} stroke={colour} />}
       </Svg>
       {children}

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
 import { RADIUS, SPACE } from "@/constants/design";
-import { tintOf } from "@/constants/palettes";
 import { useFormat } from "@/contexts/FormatContext";
 import { usePalette } from "@/contexts/PaletteContext";
 import { useServices } from "@/contexts/ServicesContext";
@@ -30,7 +29,7 @@ export function RecordingBar() {
       <Touchable
         accessibilityHint={t("recording.backTo")}
         onPress={() => navigation.navigate("Recording")}
-        style={[styles.place, styles.bar, { backgroundColor: tintOf(palette[ink]) }]}
+        style={[styles.place, styles.bar, { backgroundColor: palette.tints[ink] }]}
       >
         <Icon name={ink === "danger" ? "alert" : "record-circle"} ink={ink} />
         <AppText variant="strong" ink={ink} style={styles.title}>

@@ -1,15 +1,15 @@
 import { BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { type ReactNode, useEffect } from "react";
-import { BackHandler, Platform, View } from "react-native";
+import { BackHandler, Platform, StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { RADIUS, READABLE_WIDTH, SPACE } from "@/constants/design";
+import { READABLE_WIDTH, SPACE } from "@/constants/design";
 import { useFormat } from "@/contexts/FormatContext";
 import { InSheetContext } from "@/contexts/InSheetContext";
-import { themedStyles } from "@/contexts/PaletteContext";
 import type { Sheet } from "@/hooks/useSheet";
 
-import { SheetBackdrop } from "./SheetBackdrop";
+import { SheetBackdrop, SheetBackground, SheetGrip } from "./sheetParts";
 import { AppText } from "../base/AppText";
 import { RoundButton } from "../base/RoundButton";
 import { Row } from "../base/Row";
@@ -32,9 +32,11 @@ const TALLEST_SHARE = 0.92;
 export function FloatingSheet({ sheet, title, height, footer, scrolls = true, children }: Props) {
   const { modal, close, onDismiss } = sheet;
   const { t } = useFormat();
-  const styles = useThemed();
   const frame = useSafeAreaFrame();
   const { top, bottom } = useSafeAreaInsets();
+  // Android leaves its navigation bar out of the keyboard's height, so the sheet rises too little.
+  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
+  const marginBottom = Platform.OS === "android" && isTyping ? bottom : 0;
 
   useEffect(() => {
     modal.current?.present();
@@ -60,8 +62,8 @@ export function FloatingSheet({ sheet, title, height, footer, scrolls = true, ch
       bottomInset={bottom + SPACE.small}
       backdropComponent={SheetBackdrop}
       style={{ marginHorizontal: Math.max(SPACE.small, (frame.width - READABLE_WIDTH) / 2) }}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.grip}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetGrip}
     >
       <InSheetContext value>
         <View aria-modal role="dialog" style={styles.fill}>
@@ -78,18 +80,16 @@ export function FloatingSheet({ sheet, title, height, footer, scrolls = true, ch
           ) : (
             <View style={[styles.content, styles.fill]}>{children}</View>
           )}
-          <View style={styles.footer}>{footer}</View>
+          <View style={[styles.footer, { marginBottom }]}>{footer}</View>
         </View>
       </InSheetContext>
     </BottomSheetModal>
   );
 }
 
-const useThemed = themedStyles((palette) => ({
-  background: { borderRadius: RADIUS.sheet, backgroundColor: palette.floating },
-  grip: { width: 40, height: 5, backgroundColor: palette.grip },
+const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { paddingLeft: SPACE.large + SPACE.tiny, paddingRight: SPACE.small },
   content: { gap: SPACE.medium, paddingHorizontal: SPACE.large, paddingTop: SPACE.tiny },
   footer: { padding: SPACE.large, paddingTop: SPACE.small },
-}));
+});

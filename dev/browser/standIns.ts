@@ -1,5 +1,6 @@
+import { readDeviceLocale } from "@/adapters/locale";
 import type { Ports } from "@/ports/ports";
-import { TextInput } from "react-native";
+import { Appearance, TextInput } from "react-native";
 
 import { dialogs } from "./DialogHost";
 import { createBrowserDocuments } from "./documents";
@@ -11,21 +12,27 @@ const explain = (page: string) => async () => {
   await dialogs.ask({ title: "System settings", message, choices: [], cancelLabel: "OK" });
 };
 
-/** Makes a browser's text fields behave and look like a phone's. */
-function mendTextInputs(): void {
+/** Fills in where React Native for Web differs from a phone. */
+function mendReactNative(): void {
+  Object.assign(Appearance, { setColorScheme: () => undefined });
   // The bottom sheet calls this whenever one of its fields loses focus.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
-  document.head.insertAdjacentHTML("beforeend", "<style>input, textarea { outline: none }</style>");
+  document.head.insertAdjacentHTML(
+    "beforeend",
+    "<style>input, textarea { outline: none; scroll-margin: 80px }</style>",
+  );
 }
 
 /** What a browser lacks. */
 export function createBrowserStandIns(): Partial<Ports> {
-  mendTextInputs();
+  mendReactNative();
   const files = createMemoryFiles();
+  const locale = readDeviceLocale();
   return {
     ...createBrowserDocuments(files),
     files,
     dialogs,
+    locale: { ...locale, measurementSystem: locale.regionCode === "US" ? "us" : "metric" },
     sqlite: createBrowserSqlite(files),
     systemSettings: {
       openForApp: explain("the app’s settings"),
