@@ -52,6 +52,15 @@ function createPreview(page, language) {
       return file.path();
     },
 
+    /** Presses a button that shares a document, and returns that document as a real PDF. */
+    async print(name, path) {
+      const [tab] = await Promise.all([page.context().waitForEvent("page"), press(name)]);
+      await tab.getByRole("heading", { level: 1 }).waitFor();
+      const pdf = await tab.pdf({ path, preferCSSPageSize: true });
+      await tab.close();
+      return new Uint8Array(pdf);
+    },
+
     async upload(name, path) {
       const [chooser] = await Promise.all([page.waitForEvent("filechooser"), press(name)]);
       await chooser.setFiles(path);
