@@ -7,20 +7,16 @@ import { useVisibleStore } from "./useVisibleStore";
 /** The reading of whichever of these channels measures that quantity: as a number, and in words. */
 export function useReading(channelIds: string[], quantity: ChannelQuantity) {
   const format = useFormat();
-  const { series, stored, state } = useVisibleStore(
-    useServices().live.store,
-    ({ channels, tiles }) => {
-      const channel = channels.find(
-        (one) => one.quantity === quantity && channelIds.includes(one.id),
-      );
-      const tile = channel && tiles[channel.id];
-      return {
-        series: channel?.series,
-        stored: tile?.value ?? null,
-        state: tile?.state ?? "expired",
-      };
-    },
-  );
+  const { stored, state } = useVisibleStore(useServices().live.store, ({ channels, tiles }) => {
+    const channel = channels.find(
+      (one) => one.quantity === quantity && channelIds.includes(one.id),
+    );
+    const tile = channel && tiles[channel.id];
+    return {
+      stored: tile?.value ?? null,
+      state: tile?.state ?? "expired",
+    };
+  });
 
   const figure = {
     label: format.t(`quantities.${quantity}`),
@@ -28,5 +24,5 @@ export function useReading(channelIds: string[], quantity: ChannelQuantity) {
     unit: format.symbol(quantity),
     note: state === "fresh" ? undefined : format.t(`readings.${state}`),
   };
-  return { series, stored, figure };
+  return { stored, figure };
 }

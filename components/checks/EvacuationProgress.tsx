@@ -2,8 +2,6 @@ import type { ReactNode } from "react";
 
 import { useFormat } from "@/contexts/FormatContext";
 import type { EvacuationCheck } from "@/domain/checks/check";
-import { calculatedSeries } from "@/domain/measurement/series";
-import { useCalculated } from "@/hooks/useCalculated";
 import { useReading } from "@/hooks/useReading";
 import type { HoldProgress } from "@/services/checks/holdGuide";
 
@@ -22,10 +20,9 @@ export function EvacuationProgress({
   graph: ReactNode;
 }) {
   const { holdSeconds, limitMicrons } = check.criteria;
-  const { secondsLeft, riseLooksLike } = hold;
+  const { secondsLeft, riseLooksLike, decayMicronsPerMinute = null } = hold;
   const { t, value, symbol, settingWithUnit } = useFormat();
-  const { series, stored: microns, figure } = useReading(check.seriesKeys, "vacuum");
-  const decay = useCalculated(calculatedSeries("vacuumDecay", series));
+  const { stored: microns, figure } = useReading(check.seriesKeys, "vacuum");
 
   const limit = settingWithUnit("vacuum", limitMicrons);
   const isDeepEnough = microns !== null && microns <= limitMicrons;
@@ -55,7 +52,11 @@ export function EvacuationProgress({
       {graph}
       {secondsLeft !== null && (
         <Grid columns={2}>
-          <FigureTile label={t("checks.evacuation.decay")} {...decay} />
+          <FigureTile
+            label={t("checks.evacuation.decay")}
+            value={value("vacuumRate", decayMicronsPerMinute)}
+            unit={symbol("vacuumRate")}
+          />
           <FigureTile
             label={t("checks.evacuation.rise")}
             value={value("vacuum", rise)}

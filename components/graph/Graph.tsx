@@ -27,6 +27,11 @@ interface Props {
 const WIDTH_BEFORE_LAYOUT = 290;
 const FINGERTIP_WIDTH = 8;
 
+/** Under the last panel and every second one, so that times are in view however tall the graph. */
+function showsTimes(panelIndex: number, panelCount: number): boolean {
+  return panelIndex % 2 === 1 || panelIndex === panelCount - 1;
+}
+
 /** One panel for each quantity, on a shared time axis. A tap or a sideways drag reads values. */
 export function Graph({ data, onTouch, children }: Props) {
   const format = useFormat();
@@ -86,9 +91,9 @@ export function Graph({ data, onTouch, children }: Props) {
                 {plots[index]}
                 {touch && <View style={[styles.cursor, { left: cursorLeft }]} />}
               </View>
+              {showsTimes(index, plots.length) && <TimeAxis times={layout.times} width={width} />}
             </View>
           ))}
-          {plots.length > 0 && <TimeAxis times={layout.times} width={width} />}
         </View>
       </GestureDetector>
       {children}

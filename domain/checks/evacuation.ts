@@ -33,13 +33,24 @@ const LEAST_WINDOWS_FOR_CAUSE = 6;
 const LEVELLED_OFF_SHARE = 0.5;
 /** A smaller rise is within a gauge's noise, and has no shape to read. */
 const LEAST_RISE_MICRONS = 20;
+const DECAY_WINDOW_SECONDS = 5 * 60;
+
+function levelsInRange(hold: Hold<EvacuationPoint>): { x: number; y: number }[] {
+  const levels = hold.medians().map(({ seconds, microns }) => ({ x: seconds, y: microns }));
+  return levels.filter(({ y }) => Number.isFinite(y));
+}
+
+/** Like Live's vacuum decay, but of the hold alone: the pull-down before it would hide any rise. */
+export function decayMicronsPerMinute(hold: Hold<EvacuationPoint>): number | null {
+  const recent = levelsInRange(hold).filter(
+    ({ x }) => hold.heldSeconds() - x <= DECAY_WINDOW_SECONDS,
+  );
+  return recent.length > 1 ? slope(recent) * 60 : null;
+}
 
 /** Water boils off only up to its vapour pressure, so its rise levels off. A leak keeps climbing. */
 export function likelyCauseOfRise(hold: Hold<EvacuationPoint>): RiseCause | null {
-  const levels = hold
-    .medians()
-    .map(({ seconds, microns }) => ({ x: seconds, y: microns }))
-    .filter(({ y }) => Number.isFinite(y));
+  const levels = levelsInRange(hold);
   const riseMicrons = (levels.at(-1)?.y ?? 0) - (levels[0]?.y ?? 0);
   if (levels.length < LEAST_WINDOWS_FOR_CAUSE || riseMicrons < LEAST_RISE_MICRONS) return null;
 

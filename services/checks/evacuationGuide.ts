@@ -1,5 +1,6 @@
 import {
   createEvacuationHold,
+  decayMicronsPerMinute,
   type EvacuationCriteria,
   judgeEvacuationHold,
   likelyCauseOfRise,
@@ -33,7 +34,11 @@ export function createEvacuationGuide(
 
   return {
     check: () => ({ kind, criteria, outcome, seriesKeys, holdStartedAt: timer.startedAt() }),
-    progress: () => ({ secondsLeft: timer.secondsLeft(), riseLooksLike: likelyCauseOfRise(hold) }),
+    progress: () => ({
+      secondsLeft: timer.secondsLeft(),
+      riseLooksLike: likelyCauseOfRise(hold),
+      decayMicronsPerMinute: decayMicronsPerMinute(hold),
+    }),
 
     beginHold() {
       // A wet system can be back over the limit between the valve and the tap. That is a result.

@@ -8,7 +8,8 @@ export interface HoldProgress {
   /** Null until the hold has begun. */
   secondsLeft: number | null;
   /** What a rising vacuum looks like so far, whether or not it has failed. */
-  riseLooksLike: RiseCause | null;
+  riseLooksLike?: RiseCause | null;
+  decayMicronsPerMinute?: number | null;
 }
 
 export interface HoldGuide extends Guide {

@@ -37,7 +37,7 @@ export function createTightnessGuide(plan: TightnessPlan, live: Live): HoldGuide
   requirePressure();
   return {
     check: () => ({ kind, criteria, outcome, seriesKeys, holdStartedAt: timer.startedAt() }),
-    progress: () => ({ secondsLeft: timer.secondsLeft(), riseLooksLike: null }),
+    progress: () => ({ secondsLeft: timer.secondsLeft() }),
 
     beginHold() {
       requirePressure();
