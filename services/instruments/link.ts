@@ -1,7 +1,7 @@
 import { TIMEOUTS_MS } from "@/constants/timeouts";
 import { MAX_DESCRIPTION_BYTES } from "@/domain/limits";
 import { Problem, type ProblemCode } from "@/domain/problem";
-import type { BleConnection } from "@/ports/bleTransport";
+import { type BleConnection, BleFailure } from "@/ports/bleTransport";
 import { type Command, encodeCommand, OPCODES } from "@/protocol/commands";
 import { type Characteristic, CHARACTERISTICS } from "@/protocol/gatt";
 import { decodeReply, type Reply, type ReplyStatus } from "@/protocol/reply";
@@ -17,6 +17,13 @@ const REFUSALS: Record<Exclude<ReplyStatus, "done" | "more">, ProblemCode> = {
 };
 
 const SLOW_COMMANDS: Command["name"][] = ["describe", "beginFirmware", "installFirmware"];
+
+/** An operation can fail on a dropped link before the radio has reported the drop. */
+function problemFrom(cause: unknown): Problem {
+  if (cause instanceof Problem) return cause;
+  const isDropped = cause instanceof BleFailure && cause.reason === "disconnected";
+  return new Problem(isDropped ? "connectionLost" : "noAnswer", { cause });
+}
 
 /** One instrument's connection, behind a queue in which every operation has a deadline. */
 export function createLink(connection: BleConnection) {
@@ -36,9 +43,7 @@ export function createLink(connection: BleConnection) {
       if (!isOpen) throw new Problem("connectionLost");
       const outcome = new Promise<Result>((resolve, reject) => {
         abortCurrent = () => reject(new Problem("connectionLost"));
-        operation().then(resolve, (cause: unknown) => {
-          reject(cause instanceof Problem ? cause : new Problem("noAnswer", { cause }));
-        });
+        operation().then(resolve, (cause: unknown) => reject(problemFrom(cause)));
       });
       try {
         return await withDeadline(outcome, timeoutMs, () => new Problem("noAnswer"));

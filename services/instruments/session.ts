@@ -52,18 +52,22 @@ export function createSession(needs: SessionNeeds) {
     if (isWanted) needs.onStatus(status);
   }
 
-  function handleDrop(): void {
-    link?.markClosed();
-    if (isReady) void reconnect();
+  /** The radio may report a drop so late that the next link is already open. */
+  function handleDrop(dropped: Link | null): void {
+    dropped?.markClosed();
+    if (isReady && dropped === link) void reconnect();
   }
 
   async function openLink(timeoutMs: number): Promise<Link> {
     if (!isWanted || timeoutMs <= 0) throw new Problem("connectTimedOut");
-    const options = { timeoutMs, refreshServices: isRebooting, onDropped: handleDrop };
-    link = createLink(await radio.connect(needs.bleId, options));
+    let opened: Link | null = null;
+    const onDropped = () => handleDrop(opened);
+    const options = { timeoutMs, refreshServices: isRebooting, onDropped };
+    opened = createLink(await radio.connect(needs.bleId, options));
+    link = opened;
     // Closed within the turn, or it could end the link that a later session has just opened.
-    if (!isWanted) await link.close();
-    return link;
+    if (!isWanted) await opened.close();
+    return opened;
   }
 
   /** Null on success. */
