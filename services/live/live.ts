@@ -2,7 +2,7 @@ import { createStore } from "zustand/vanilla";
 
 import { channelIdOf } from "@/domain/instruments/instrument";
 import { type LiveChannel, seriesFrom } from "@/domain/live/calculations";
-import { freshValueOf, lifetimeMs } from "@/domain/live/reading";
+import { freshValueOf, isLost, lifetimeMs } from "@/domain/live/reading";
 import { channelSeries, type Series } from "@/domain/measurement/series";
 import type { AlarmCrossing } from "@/domain/measurement/threshold";
 import type { Frame } from "@/protocol/frame";
@@ -74,13 +74,17 @@ export function createLive(
     aboutToChange.notify();
     const at = clock.now();
     const samplingMs = connections.store.getState().vitals[instrumentId]?.samplingIntervalMs ?? 0;
-    const crossing = board.feedOf(id).receive(channel, frame, at, lifetimeMs(samplingMs));
+    const feed = board.feedOf(id);
+    const wasLost = isLost(feed.readingAt(at));
+    const crossing = feed.receive(channel, frame, at, lifetimeMs(samplingMs));
     if (crossing) {
       ports.vibrator.vibrate();
       crossings.notify({ series: channel.series, crossing });
     }
+    // Told at once, because a recording counts the time without channels until it hears of one.
+    const isBack = wasLost && !isLost(feed.readingAt(at));
     // In the background, timers may stand still while frames keep coming.
-    if (at - displayedAt > DISPLAY_INTERVAL_MS) display();
+    if (isBack || at - displayedAt > DISPLAY_INTERVAL_MS) display();
   }
 
   connections.onFrame(receive);
