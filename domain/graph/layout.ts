@@ -41,7 +41,7 @@ const VISIBLE_STEP = 0.5;
 /** By tenths of a pixel, of which a plot has only a few thousand. */
 const coordinateTexts: string[] = [];
 
-/** Prints each coordinate once: printing numbers is otherwise most of the work of a redraw. */
+/** Prints each coordinate once: `toFixed` is slow, and every redraw needs the same ones. */
 function coordinate(pixels: number): string {
   const tenths = Math.round(pixels * 10);
   return (coordinateTexts[tenths] ??= (tenths / 10).toFixed(1));
