@@ -17,13 +17,19 @@ import type { Services } from "@/services/services";
 import type { Blueprint } from "../simulator/blueprints";
 import type { Spot } from "../simulator/plant";
 import { seededRandom } from "../simulator/random";
-import { type ScenarioName, SCENARIOS } from "../simulator/scenarios";
+import {
+  type PlantTime,
+  type PlantValues,
+  type ScenarioName,
+  SCENARIOS,
+} from "../simulator/scenarios";
 import { descriptionBytes } from "../simulator/wire";
 
 export interface PastCampaign {
   job: Job;
   blueprints: Blueprint[];
-  scenario: ScenarioName;
+  /** One of the simulator's by name, or a system of the caller's own. */
+  scenario: ScenarioName | ((time: PlantTime) => PlantValues);
   startedAt: number;
   intervalSeconds: number;
   slots: number;
@@ -51,14 +57,15 @@ export function addPastCampaign(
   { database, ports }: Services,
   past: PastCampaign,
 ): Promise<Campaign> {
-  const { job, startedAt, intervalSeconds, slots } = past;
+  const { job, scenario, startedAt, intervalSeconds, slots } = past;
+  const plantAt = typeof scenario === "string" ? SCENARIOS[scenario] : scenario;
   const channels = past.blueprints.flatMap(channelsOf);
   const series = seriesFrom(channels);
   const numbers = new Map(series.map(({ key }, number) => [key, number]));
   const random = seededRandom(slots);
 
   function valuesAt(seconds: number): [number, number][] {
-    const plant = SCENARIOS[past.scenario]({ seconds, heldSeconds: 0 });
+    const plant = plantAt({ seconds, heldSeconds: 0 });
     const measured = channels.map(({ series, reads }) => ({
       series,
       outcome: plant[reads] + NOISE * (random() - 0.5),
