@@ -27,6 +27,7 @@ export type ProblemCode =
   | "recordMissing"
   | "storageFull"
   | "probesMissing"
+  | "samplingTooSlow"
   | "systemMissing"
   | "refrigerantMissing"
   | "testPressureTooLow"

@@ -18,6 +18,8 @@ export const en = {
     off: "Off",
     on: "On",
     open: "Open",
+    yes: "Yes",
+    no: "No",
     optional: "Optional",
     percent: "{{percent}}%",
     range: "{{min}} to {{max}}",
@@ -243,7 +245,7 @@ export const en = {
       "An update needs at least 30% battery and an unlocked instrument. The instrument keeps its firmware until it has received and checked all of the new one.",
     held: "The package already on this phone can be installed.",
     leave: "Leave",
-    leaveMessage: "Leaving stops the transfer, and you will have to start it again.",
+    leaveMessage: "An unfinished transfer stops, and you will have to start it again.",
     leaveTitle: "Leave during the update?",
     steps: {
       checking: "Checking the instrument",
@@ -330,6 +332,8 @@ export const en = {
     savedSoFar: "What was saved is safe, and new samples wait in memory.",
     start: "Start recording",
     stop: "Stop",
+    stopUnsaved:
+      "Stopping now loses the samples that are waiting. Free some space first to keep them.",
     timeLeft: "{{time}} left",
     waiting:
       "Move closer to the instruments. After 5 min without readings, the campaign ends and is kept.",
@@ -545,7 +549,7 @@ export const en = {
       purpose: "Superheat or subcooling against its target",
       preparation: "Run the system in cooling for at least 15 min, with clean filters and coils.",
       system: "System",
-      typeIt: "No probe measures this, so it is printed as typed",
+      typeIt: "No probe at that position is reading, so it is printed as typed",
       byWeightTitle: "Charge this system by weight",
       byWeightText:
         "Superheat and subcooling do not show its charge. Start records its readings without a verdict.",
@@ -566,6 +570,7 @@ export const en = {
         "The pressure ended higher than the temperature explains. Let the gas settle, and check the clamp.",
       notSteady: "The value has not stayed within {{within}} for {{duration}}.",
       noTarget: "There is no target superheat for these air temperatures. Weigh the charge.",
+      notRunning: "The system does not seem to be running.",
       inputMissing: "A reading that the check needs is missing.",
     },
     causes: {
@@ -638,8 +643,13 @@ export const en = {
       instruments: "Instruments",
       channels: "Channels",
     },
+    savedTitle: "Did you save the file?",
+    savedMessage: "A backup protects you only once it is somewhere other than this phone.",
+    takeSettings: "Also take the backup’s settings",
+    overwrites_one: "Overwrites {{count}} record on this phone, notes included",
+    overwrites_other: "Overwrites {{count}} records on this phone, notes included",
     unchanged: "Nothing on this phone was changed.",
-    whereDifferent: "Where records or settings differ",
+    whereDifferent: "Where records differ",
   },
   about: {
     title: "About",
@@ -682,6 +692,8 @@ export const en = {
     recordMissing: "This record no longer exists",
     storageFull: "The phone’s storage is full. Free some space.",
     probesMissing: "A probe that this check needs is missing or has no reading",
+    samplingTooSlow:
+      "A check needs a reading at least every 2 s. Shorten the sampling interval in the instrument’s Parameters.",
     systemMissing: "Choose the kind of system",
     refrigerantMissing: "Choose the refrigerant on Live first",
     testPressureTooLow: "The test needs at least 1 bar (15 psi) of nitrogen",

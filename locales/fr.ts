@@ -18,6 +18,8 @@ export const fr: Catalogue = {
     off: "Désactivé",
     on: "Activé",
     open: "Ouvrir",
+    yes: "Oui",
+    no: "Non",
     optional: "Facultatif",
     percent: "{{percent}} %",
     range: "{{min}} à {{max}}",
@@ -87,7 +89,7 @@ export const fr: Catalogue = {
     dewPoint: "Point de rosée",
     wetBulb: "Bulbe humide",
     airSplit: "Reprise − soufflage",
-    vacuumDecay: "Remontée du vide",
+    vacuumDecay: "Remontée de pression",
     expectedPressure: "Pression attendue",
   },
   lacks: {
@@ -245,7 +247,7 @@ export const fr: Catalogue = {
       "Une mise à jour demande au moins 30 % de batterie et un appareil déverrouillé. L’appareil garde son firmware tant qu’il n’a pas reçu et vérifié tout le nouveau.",
     held: "Le paquet déjà sur ce téléphone peut être installé.",
     leave: "Quitter",
-    leaveMessage: "Le transfert s’arrêtera et il faudra le recommencer.",
+    leaveMessage: "Un transfert en cours s’arrêtera et il faudra le recommencer.",
     leaveTitle: "Quitter pendant la mise à jour ?",
     steps: {
       checking: "Vérification de l’appareil",
@@ -320,7 +322,7 @@ export const fr: Catalogue = {
         "Interrompue faute de pouvoir écrire les relevés. Les précédents sont conservés.",
       appClosed: "Interrompue à la fermeture de l’application. Les relevés sont conservés.",
     },
-    every: "Pas de {{interval}}",
+    every: "Intervalle : {{interval}}",
     interval: "Intervalle",
     minutesAsDays: "min ({{days}} jours)",
     newTitle: "Nouvelle campagne",
@@ -334,6 +336,8 @@ export const fr: Catalogue = {
     savedSoFar: "Ce qui est enregistré est conservé ; les nouveaux relevés attendent en mémoire.",
     start: "Enregistrer",
     stop: "Arrêter",
+    stopUnsaved:
+      "En arrêtant maintenant, les relevés en attente sont perdus. Libérez d’abord de l’espace pour les garder.",
     timeLeft: "encore {{time}}",
     waiting:
       "Rapprochez-vous des appareils. Après 5 min sans mesure, la campagne s’arrête et est conservée.",
@@ -392,7 +396,7 @@ export const fr: Catalogue = {
     companyHint: "Imprimé en tête des rapports et attestations",
     deleteMessage:
       "L’attestation et sa signature seront perdues. Son numéro ne sera pas réutilisé.",
-    documentTitle: "Attestation d’entretien",
+    documentTitle: "Attestation d’intervention",
     empty: "Aucune attestation",
     emptyText: "Ouvrez une campagne et choisissez Créer l’attestation.",
     footnote:
@@ -468,7 +472,7 @@ export const fr: Catalogue = {
     labelHint: "Son nom sur site, par exemple Rooftop 2",
     meteringDevice: "Organe de détente",
     name: "Nom",
-    nameplateSubcooling: "Sous-refroidissement plaqué",
+    nameplateSubcooling: "Sous-refroidissement constructeur",
     serial: "N° de série",
     siteAddress: "Adresse du site",
     type: "Type",
@@ -577,6 +581,7 @@ export const fr: Catalogue = {
         "La pression finale dépasse ce qu’explique la température. Laissez le gaz se stabiliser et vérifiez la pince.",
       notSteady: "La valeur n’est pas restée stable à {{within}} près pendant {{duration}}.",
       noTarget: "Il n’y a pas de surchauffe cible pour ces températures d’air. Pesez la charge.",
+      notRunning: "Le système ne semble pas tourner.",
       inputMissing: "Il manque une mesure nécessaire au contrôle.",
     },
     causes: {
@@ -649,8 +654,13 @@ export const fr: Catalogue = {
       instruments: "Appareils",
       channels: "Voies",
     },
+    savedTitle: "Avez-vous enregistré le fichier ?",
+    savedMessage: "Une sauvegarde ne protège que si elle est ailleurs que sur ce téléphone.",
+    takeSettings: "Reprendre aussi ses réglages",
+    overwrites_one: "Remplace {{count}} fiche de ce téléphone, notes comprises",
+    overwrites_other: "Remplace {{count}} fiches de ce téléphone, notes comprises",
     unchanged: "Rien n’a été modifié sur ce téléphone.",
-    whereDifferent: "Si des fiches ou des réglages diffèrent",
+    whereDifferent: "Si des fiches diffèrent",
   },
   about: {
     title: "À propos",
@@ -695,6 +705,8 @@ export const fr: Catalogue = {
     recordMissing: "Cette fiche n’existe plus",
     storageFull: "La mémoire du téléphone est pleine. Libérez de l’espace.",
     probesMissing: "Une sonde nécessaire est absente ou ne mesure rien",
+    samplingTooSlow:
+      "Un contrôle demande une mesure au moins toutes les 2 s. Accélérez la cadence dans les paramètres de l’appareil.",
     systemMissing: "Choisissez le type de système",
     refrigerantMissing: "Choisissez d’abord le fluide dans Direct",
     testPressureTooLow: "L’essai demande au moins 1 bar (15 psi) d’azote",

@@ -2,7 +2,7 @@ import { createStore } from "zustand/vanilla";
 
 import { type ProblemCode, problemCodeOf } from "@/domain/problem";
 
-export type Notice = { text: string } | { problem: ProblemCode };
+export type Notice = { text: string; isWarning?: boolean } | { problem: ProblemCode };
 
 /** The one short message at the foot of the screen. */
 export function createNotices() {
@@ -10,6 +10,7 @@ export function createNotices() {
   return {
     store,
     confirm: (text: string) => store.setState({ notice: { text } }),
+    warn: (text: string) => store.setState({ notice: { text, isWarning: true } }),
     report: (error: unknown) => {
       const problem = problemCodeOf(error);
       if (problem === "unexpected") console.warn(error);

@@ -16,6 +16,7 @@ import { createRegistry } from "./instruments/registry";
 import { createScanner } from "./instruments/scanner";
 import { createThresholds } from "./instruments/thresholds";
 import { createZeroing } from "./instruments/zeroing";
+import { announceAlarms } from "./live/alarmNotices";
 import { createConditions } from "./live/conditions";
 import { createLive } from "./live/live";
 import { createPlacement } from "./live/placement";
@@ -37,10 +38,15 @@ export async function createServices(ports: Ports, settings: SettingsService) {
   const live = createLive(core, { connections, registry, conditions });
   const recorder = createRecorder(core, { live, connections, conditions });
   const reports = createReports(core);
+  announceAlarms(core, live);
 
-  reports.removeLeftovers();
   // A full disk must not keep the app from starting: deleting a campaign is the way out of it.
   await recorder.recoverFromCrash().catch(notices.report);
+  try {
+    reports.removeLeftovers();
+  } catch (error) {
+    notices.report(error);
+  }
 
   return {
     ...core,
@@ -53,11 +59,11 @@ export async function createServices(ports: Ports, settings: SettingsService) {
     scanner: createScanner(core),
     parameters: createParameters(connections),
     thresholds: createThresholds(connections, registry),
-    lock: createLock(connections, settings),
+    lock: createLock(core, connections),
     zeroing: createZeroing(connections, live),
     placement: createPlacement(live, registry),
     firmware: createFirmware(core, { connections, registry, recorder }),
-    checks: createChecks(core, live, recorder),
+    checks: createChecks(core, { live, recorder, connections }),
     campaigns: createCampaigns(core, recorder),
     directory: createDirectory(core, recorder),
     certificates: createCertificates(core),

@@ -13,7 +13,14 @@ const ORIFICE = {
 };
 
 function run(readingsAt, lastSecond = 180) {
-  const usual = { superheatK: 8, subcoolingK: 6, outdoorCelsius: null, wetBulbCelsius: null };
+  const usual = {
+    superheatK: 8,
+    subcoolingK: 6,
+    evaporatingCelsius: 5,
+    condensingCelsius: 42,
+    outdoorCelsius: null,
+    wetBulbCelsius: null,
+  };
   return Array.from({ length: lastSecond + 1 }, (_, seconds) => ({
     seconds,
     ...usual,
@@ -141,4 +148,12 @@ describe("steadiness", () => {
 
     expect(judgeCharge(points, VALVE).verdict).toBe("inconclusive");
   });
+});
+
+it.each([
+  [{ evaporatingCelsius: 15, condensingCelsius: 25.1 }, undefined],
+  [{ evaporatingCelsius: 15, condensingCelsius: 25 }, "notRunning"],
+  [{ evaporatingCelsius: 22, condensingCelsius: null }, "notRunning"],
+])("a system at %j raises the doubt %s", (readings, doubt) => {
+  expect(judgeCharge(steady(readings), ORIFICE).doubt).toBe(doubt);
 });

@@ -66,3 +66,15 @@ it("ignores readings from after the hold", () => {
 it("doubts a hold that was stopped early", () => {
   expect(judge(() => 300, { to: 400 }).verdict).toBe("inconclusive");
 });
+
+it("sees a small leak behind the first rebound", () => {
+  const micronsAt = (seconds) => 420 - 170 * Math.exp(-seconds / 20) + 0.3 * seconds;
+
+  expect(judge(micronsAt).likelyCause).toBe("leak");
+});
+
+it("does not blame moisture for a hold that ends off the scale", () => {
+  const micronsAt = (seconds) => (seconds > 500 ? Infinity : levellingOffAt(900)(seconds));
+
+  expect(judge(micronsAt).likelyCause).toBe("leak");
+});

@@ -1,3 +1,4 @@
+import { RUNNING_LIFT_K } from "@/domain/live/calculations";
 import { exceeds, extent, median } from "@/utils/statistics";
 
 import {
@@ -14,6 +15,8 @@ import { targetSuperheatKelvin } from "./targetSuperheat";
 export interface ChargeReadings {
   superheatK: number | null;
   subcoolingK: number | null;
+  evaporatingCelsius: number | null;
+  condensingCelsius: number | null;
   outdoorCelsius: number | null;
   wetBulbCelsius: number | null;
 }
@@ -43,7 +46,7 @@ export interface ChargeFigures extends ChargeReadings {
 export type ChargeOutcome = { figures: ChargeFigures } & (
   | { verdict: "pass" }
   | { verdict: "fail"; hint: ChargeHint | null }
-  | { verdict: "inconclusive"; doubt: "notSteady" | "noTarget" | "inputMissing" }
+  | { verdict: "inconclusive"; doubt: "notSteady" | "notRunning" | "noTarget" | "inputMissing" }
 );
 
 export const STEADY_SECONDS = 180;
@@ -63,6 +66,8 @@ function figuresOf(points: ChargePoint[], criteria: ChargeCriteria): ChargeFigur
   const measured = {
     superheatK,
     subcoolingK: latest("subcoolingK"),
+    evaporatingCelsius: latest("evaporatingCelsius"),
+    condensingCelsius: latest("condensingCelsius"),
     actualK: latest(JUDGED_FIELD[criteria.meteringDevice]),
     floodingRisk: superheatK !== null && superheatK < LEAST_SAFE_SUPERHEAT_K,
   };
@@ -93,6 +98,13 @@ function isSteady(points: ChargePoint[], field: keyof ChargeReadings): boolean {
   return hold.shortfall() === null && !exceeds(max - min, STEADY_WITHIN_K);
 }
 
+/** A system at rest is perfectly steady, and its superheat can be on target by chance. */
+function seemsAtRest({ evaporatingCelsius, condensingCelsius, wetBulbCelsius }: ChargeFigures) {
+  if (evaporatingCelsius === null) return false;
+  if (condensingCelsius !== null) return condensingCelsius - evaporatingCelsius <= RUNNING_LIFT_K;
+  return wetBulbCelsius !== null && evaporatingCelsius >= wetBulbCelsius;
+}
+
 function hintOf(figures: ChargeFigures, { meteringDevice, toleranceK }: ChargeCriteria) {
   const { superheatK, subcoolingK, targetK, floodingRisk } = figures;
   if (superheatK === null || subcoolingK === null || targetK === null) return null;
@@ -114,6 +126,7 @@ export function judgeCharge(points: ChargePoint[], criteria: ChargeCriteria): Ch
   if (actualK === null || superheatK === null || lacksAir) {
     return { verdict: "inconclusive", doubt: "inputMissing", figures };
   }
+  if (seemsAtRest(figures)) return { verdict: "inconclusive", doubt: "notRunning", figures };
   if (targetK === null) return { verdict: "inconclusive", doubt: "noTarget", figures };
   if (!isSteady(points, JUDGED_FIELD[criteria.meteringDevice])) {
     return { verdict: "inconclusive", doubt: "notSteady", figures };

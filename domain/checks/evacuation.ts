@@ -31,6 +31,9 @@ export type EvacuationOutcome =
 const LEAST_WINDOWS_FOR_CAUSE = 6;
 /** A rise has levelled off once its late slope is under this share of its early one. */
 const LEVELLED_OFF_SHARE = 0.5;
+/** It has not, though, while it keeps these shares of its middle and of its early slope. */
+const STRAIGHT_SHARE = 0.9;
+const NOTICEABLE_SHARE = 0.2;
 /** A smaller rise is within a gauge's noise, and has no shape to read. */
 const LEAST_RISE_MICRONS = 20;
 const DECAY_WINDOW_SECONDS = 5 * 60;
@@ -57,7 +60,13 @@ export function likelyCauseOfRise(hold: Hold<EvacuationPoint>): RiseCause | null
   const third = Math.floor(levels.length / 3);
   const earlySlope = slope(levels.slice(0, third));
   const lateSlope = slope(levels.slice(-third));
-  return lateSlope < earlySlope * LEVELLED_OFF_SHARE ? "moisture" : "leak";
+  const middleSlope = slope(levels.slice(third, -third));
+  const hasSlowed = lateSlope < earlySlope * LEVELLED_OFF_SHARE;
+  // Any system rebounds as its pump is shut off. Behind that, a small leak is a straight line.
+  const climbsOn =
+    lateSlope >= Math.max(middleSlope * STRAIGHT_SHARE, earlySlope * NOTICEABLE_SHARE);
+  const endsOffScale = hold.medians().at(-1)?.microns === Infinity;
+  return hasSlowed && !climbsOn && !endsOffScale ? "moisture" : "leak";
 }
 
 function inRange(microns: number): number | null {

@@ -1,5 +1,6 @@
 import { type Position, POSITIONS_BY_QUANTITY } from "@/domain/measurement/position";
 import type { ChannelQuantity } from "@/domain/measurement/quantity";
+import { extent } from "@/utils/statistics";
 
 import type { Channel } from "./instrument";
 
@@ -12,17 +13,21 @@ export function channelAt(
 }
 
 /**
- * Leaves each position with one channel of each quantity. The user's latest choice wins over an
- * older one and over an instrument's own report. The others lose it, so their tiles ask.
+ * Leaves each position with at most one channel of each quantity: the user's latest choice. Where
+ * instruments merely report the same one, none gets it, since their order would only be a guess.
  */
 export function settleRivalPositions(channels: Channel[]): Channel[] {
-  const latestChoiceFirst = [...channels].sort(
-    (a, b) => (b.positionChosenAt ?? 0) - (a.positionChosenAt ?? 0),
-  );
   return channels.map((channel) => {
-    if (channel.position === null) return channel;
-    const holder = channelAt(latestChoiceFirst, channel.quantity, channel.position);
-    return holder === channel ? channel : { ...channel, position: null, positionChosenAt: null };
+    const { quantity, position, positionChosenAt } = channel;
+    const rivals = channels.filter(
+      (other) => other !== channel && other.quantity === quantity && other.position === position,
+    );
+    const latestRival = extent(rivals.map((rival) => rival.positionChosenAt ?? 0)).max;
+    if (position === null || (positionChosenAt ?? 0) > latestRival) return channel;
+
+    // Choosing its rival has answered for a mere report too, so that tile does not ask.
+    const isOverruled = positionChosenAt === null && latestRival > 0;
+    return { ...channel, position: null, positionChosenAt: isOverruled ? latestRival : null };
   });
 }
 
@@ -60,23 +65,33 @@ export function unplacedSensors<Item extends Channel>(channels: Item[]): Item[][
   });
 }
 
-export interface PositionMove {
-  channel: Channel;
-  position: Position | null;
+type Placing = Pick<Channel, "position" | "positionChosenAt">;
+
+/** A channel that loses its position takes the other's old one or, failing that, asks for one. */
+function displace(channels: Channel[], holder: Channel, { position, positionChosenAt }: Placing) {
+  const partner = psychrometerPartner(channels, holder);
+  const fits = position !== null && (!partner || couldBeInAir(position));
+  const placing = fits
+    ? { position, positionChosenAt }
+    : { position: null, positionChosenAt: null };
+  return { [holder.id]: placing, ...(partner && { [partner.id]: placing }) };
 }
 
-/** Taking a held position swaps the two channels. A psychrometer's halves move together. */
-export function movesToPlace(
+/** The changes, by channel id. Taking a held position swaps; a psychrometer's halves move together. */
+export function changesToPlace(
   channels: Channel[],
   channel: Channel,
-  position: Position | null,
-): PositionMove[] {
+  placing: Placing,
+): Record<string, Placing> {
+  const { position } = placing;
   const partner = couldBeInAir(position) ? psychrometerPartner(channels, channel) : undefined;
-  const movers = partner ? [channel, partner] : [channel];
-  return movers.flatMap((mover) => {
-    const holder = position ? channelAt(channels, mover.quantity, position) : undefined;
-    const move = { channel: mover, position };
-    if (!holder || holder === mover) return [move];
-    return [move, { channel: holder, position: mover.position }];
-  });
+  const changes: Record<string, Placing> = {};
+  for (const mover of partner ? [channel, partner] : [channel]) {
+    const holder = position && channelAt(channels, mover.quantity, position);
+    if (holder && holder !== mover) {
+      Object.assign(changes, displace(channels, holder, { ...placing, position: mover.position }));
+    }
+    changes[mover.id] = placing;
+  }
+  return changes;
 }

@@ -146,7 +146,7 @@ export function seriesFrom(channels: LiveChannel[]): Series[] {
 }
 
 /** Less than this between the two saturation temperatures, and the compressor may be off. */
-const RUNNING_LIFT_K = 10;
+export const RUNNING_LIFT_K = 10;
 
 /** In a running system the liquid line is the warmer one, and nearer condensing than evaporating. */
 export function clampsLookSwapped(inputs: CalculationInputs): boolean {

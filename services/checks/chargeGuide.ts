@@ -20,6 +20,8 @@ export interface ChargePlan {
 export const CHARGE_SOURCES: Record<keyof ChargeReadings, (series: Series) => boolean> = {
   superheatK: ({ calculation }) => calculation === "superheat",
   subcoolingK: ({ calculation }) => calculation === "subcooling",
+  evaporatingCelsius: ({ calculation }) => calculation === "evaporating",
+  condensingCelsius: ({ calculation }) => calculation === "condensing",
   outdoorCelsius: ({ calculation, quantity, position }) =>
     calculation === null && quantity === "temperature" && position === "outdoorAir",
   wetBulbCelsius: ({ calculation, position }) =>
@@ -33,6 +35,8 @@ function pointOf(seconds: number, values: SeriesValue[]): ChargePoint {
     seconds,
     superheatK: read("superheatK"),
     subcoolingK: read("subcoolingK"),
+    evaporatingCelsius: read("evaporatingCelsius"),
+    condensingCelsius: read("condensingCelsius"),
     outdoorCelsius: read("outdoorCelsius"),
     wetBulbCelsius: read("wetBulbCelsius"),
   };

@@ -3,7 +3,7 @@ import { Problem, problemCodeOf } from "@/domain/problem";
 import { commands } from "@/protocol/commands";
 
 import type { Connections } from "./connections";
-import type { SettingsService } from "../settings/settingsService";
+import type { Core } from "../core";
 
 export const LOCK_CODE_DIGITS = 4;
 export const LOCK_TRIES = 3;
@@ -15,16 +15,16 @@ export async function refuseIfLocked(connections: Connections, instrumentId: str
 }
 
 /** The instrument checks the code. It passes through here, and is kept nowhere. */
-export function createLock(connections: Connections, settings: SettingsService) {
-  /** A block that ends further off than it can last was stretched by setting the clock back. */
-  function blockLeftMs(): number {
-    const leftMs = (settings.store.getState().lockBlockedUntil ?? 0) - Date.now();
-    return leftMs > 0 && leftMs <= TIMEOUTS_MS.lockBlock ? leftMs : 0;
-  }
+export function createLock({ settings, clock }: Core, connections: Connections) {
+  // On the steady clock, and never longer than a block lasts, in case the phone's is set back.
+  const storedLeftMs = (settings.store.getState().lockBlockedUntil ?? 0) - Date.now();
+  let blockEnd = clock.now() + Math.min(storedLeftMs, TIMEOUTS_MS.lockBlock);
+  const blockLeftMs = () => Math.max(0, blockEnd - clock.now());
 
   function countFailure(): Promise<void> {
     const lockFailCount = settings.store.getState().lockFailCount + 1;
     if (lockFailCount < LOCK_TRIES) return settings.update({ lockFailCount });
+    blockEnd = clock.now() + TIMEOUTS_MS.lockBlock;
     const lockBlockedUntil = Date.now() + TIMEOUTS_MS.lockBlock;
     return settings.update({ lockFailCount: 0, lockBlockedUntil });
   }

@@ -1,4 +1,4 @@
-import { channelAt, movesToPlace } from "@/domain/instruments/positions";
+import { changesToPlace, channelAt } from "@/domain/instruments/positions";
 import type { Position } from "@/domain/measurement/position";
 import { extent } from "@/utils/statistics";
 
@@ -14,10 +14,9 @@ export function createPlacement(live: Live, registry: Registry) {
     // This choice has to outrank every earlier one, even if the clock has been set back since.
     const latestChoice = extent(channels.map((other) => other.positionChosenAt ?? 0)).max;
     const positionChosenAt = Math.max(Date.now(), latestChoice + 1);
-    const changes = movesToPlace(channels, channel, position).map(
-      (move) => [move.channel.id, { position: move.position, positionChosenAt }] as const,
+    await registry.changeChannels(
+      changesToPlace(channels, channel, { position, positionChosenAt }),
     );
-    await registry.changeChannels(Object.fromEntries(changes));
   }
 
   async function swapClamps(): Promise<void> {
