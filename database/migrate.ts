@@ -6,7 +6,7 @@ import { inTransaction } from "./transaction";
 
 /** "SGLS", in the file's header: it tells our databases from any other SQLite file. */
 export const APPLICATION_ID = 0x53474c53;
-export const FORMAT_VERSION = migrations.length;
+const FORMAT_VERSION = migrations.length;
 
 export async function readPragma(connection: SqlConnection, name: string) {
   const [row] = await connection.execute(`PRAGMA ${name}`);

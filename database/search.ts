@@ -1,6 +1,6 @@
 import { and, type Column, or, type SQL, sql } from "drizzle-orm";
 
-import { foldForSearch, searchWords } from "@/utils/search";
+import { foldForSearch, queryTerms } from "@/utils/search";
 
 export const PAGE_SIZE = 40;
 
@@ -19,5 +19,5 @@ export function searchTextOf(...texts: (string | null)[]): string {
 export function containsWords(query: string, ...columns: Column[]): SQL | undefined {
   const inAnyColumn = (word: string) =>
     or(...columns.map((column) => sql`instr(${column}, ${word}) > 0`));
-  return and(...searchWords(query).map(inAnyColumn));
+  return and(...queryTerms(query).map(inAnyColumn));
 }

@@ -40,6 +40,7 @@ export function useChargeForms(
   });
 
   return {
+    isDirty: [valve.formState.isDirty, orifice.formState.isDirty].includes(true),
     expansionValve: {
       control: valve.control,
       start: valve.handleSubmit(async ({ nameplateSubcoolingK, subcoolingToleranceK }) => {

@@ -2,8 +2,9 @@ import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 
 import { useServices } from "@/contexts/ServicesContext";
-import { compareVersions } from "@/domain/firmware/version";
+import { orderOfVersions } from "@/domain/firmware/version";
 import type { Instrument } from "@/domain/instruments/instrument";
+import { problemCodeOf } from "@/domain/problem";
 import type { UpdateProgress } from "@/services/firmware/firmware";
 
 import { useCancellation } from "./useCancellation";
@@ -23,16 +24,19 @@ export function useFirmwareUpdate({ id, model, firmware: runningVersion }: Instr
   const available = offer.data?.available ?? null;
   const update = useTask(async () => {
     if (!available) return;
-    const outcome = await firmware.update(id, available, {
-      signal: newSignal(),
-      onProgress: setProgress,
-    });
-    setUpdated(outcome === "updated");
+    try {
+      const task = { signal: newSignal(), onProgress: setProgress };
+      setUpdated((await firmware.update(id, available, task)) === "updated");
+    } catch (error) {
+      // The package on offer may have just been discarded.
+      if (problemCodeOf(error) === "downloadCorrupt") void offer.refetch();
+      throw error;
+    }
   }, "inline");
 
   return {
     availableVersion: available?.version ?? null,
-    isNewer: available !== null && compareVersions(available.version, runningVersion) > 0,
+    isNewer: available !== null && orderOfVersions(available.version, runningVersion) > 0,
     isAsking: offer.isFetching,
     feedProblem: offer.isFetching ? null : (offer.data?.feedProblem ?? null),
     askAgain: () => void offer.refetch(),

@@ -9,7 +9,7 @@ export function useSheet(onClosed: () => void) {
 
   /** What follows waits until the sheet is gone: iOS drops a share sheet that opens any sooner. */
   const close = useCallback((then?: () => void) => {
-    afterwards.current = then;
+    afterwards.current ??= then;
     Keyboard.dismiss();
     modal.current?.dismiss();
   }, []);

@@ -21,11 +21,11 @@ export function foldForSearch(text: string): string {
 }
 
 /** The folded words of a query. A match has to contain all of them, in any order. */
-export function searchWords(query: string): string[] {
+export function queryTerms(query: string): string[] {
   return foldForSearch(query).split(/\s+/).filter(Boolean);
 }
 
 export function matchesSearch(text: string, query: string): boolean {
   const folded = foldForSearch(text);
-  return searchWords(query).every((word) => folded.includes(word));
+  return queryTerms(query).every((word) => folded.includes(word));
 }

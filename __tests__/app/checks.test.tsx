@@ -116,13 +116,27 @@ describe("a tightness test", () => {
   it("remembers its criteria", async () => {
     const phone = await openLive();
 
-    await beginHold(phone, "Tightness test", "Leaking");
+    await runHold(phone, "Tightness test", "Leaking");
+    await press("Back");
 
-    expect(phone.settings.store.getState().tightnessHoldMinutes).toBe(2);
+    await setUp(phone, "Tightness test", "Leaking");
+
+    expect(screen.getByLabelText("Hold time")).toHaveDisplayValue("2");
   });
 });
 
 describe("an evacuation", () => {
+  it("does not start on a probe that samples too slowly", async () => {
+    const phone = await openLive();
+    phone.probe(VACUUM_PROBE).memory.parameters[0] = 10;
+    await wait(seconds(10));
+    await setUp(phone, "Evacuation", "Dry");
+
+    await press("Start");
+
+    expect(screen.getByText(/at least every 2 s/)).toBeOnTheScreen();
+  });
+
   it("vibrates once on reaching the limit", async () => {
     const phone = await openLive();
 

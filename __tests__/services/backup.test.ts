@@ -85,10 +85,11 @@ describe("importing onto a fresh install", () => {
 
   it("brings the settings, but not the lock counters", async () => {
     const { file } = await backedUpPhone();
+    const fresh = await startPhone();
 
-    const { settings } = await importInto(await startPhone(), file, "backup");
+    await fresh.backup.adoptSettings(await inspect(fresh, file));
 
-    expect(settings.store.getState()).toMatchObject({
+    expect(fresh.settings.store.getState()).toMatchObject({
       companyName: "Polar Service",
       lockFailCount: 0,
     });
@@ -202,6 +203,23 @@ describe("a record that differs", () => {
     expect(await phone.rows("SELECT name FROM customers")).toEqual([[name]]);
   });
 });
+
+it.each(["keep", "delete"])(
+  "undoes deleting a customer, after the choice to %s campaigns",
+  async (campaigns) => {
+    const phone = await backedUpPhone();
+    const links = () =>
+      phone.rows(
+        `SELECT customer_id, campaigns.equipment_id, campaign_id, certificates.equipment_id FROM campaigns, certificates`,
+      );
+    const before = await links();
+    await phone.directory.customers.remove(phone.job.customerId, campaigns);
+
+    await importInto(phone, phone.file);
+
+    expect(await links()).toEqual(before);
+  },
+);
 
 it("never shortens a campaign to what a backup caught of it while it ran", async () => {
   const phone = await startPhone({ connected: [MANIFOLD] });

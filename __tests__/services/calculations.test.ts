@@ -160,13 +160,35 @@ describe("a position", () => {
     ]);
   });
 
-  it("is held by one channel when two report it", async () => {
+  it("is held by neither channel when two report it", async () => {
     const phone = await startPhone({ connected: [BASIC_MANIFOLD, LOW_SIDE_PROBE] });
 
     expect([positionOf(phone, BASIC_MANIFOLD), positionOf(phone, LOW_SIDE_PROBE)]).toEqual([
-      "lowSide",
+      null,
       null,
     ]);
+  });
+
+  it("returns to a manifold once the probe that took it is gone", async () => {
+    const phone = await startPhone({ connected: [MANIFOLD, PRESSURE_PROBE] });
+    await phone.placement.place(channelId(PRESSURE_PROBE), "lowSide");
+
+    const restarted = await phone.restart({ connected: [MANIFOLD], nearby: [] });
+
+    expect(positionOf(restarted, MANIFOLD)).toBe("lowSide");
+  });
+
+  it.each([
+    ["outdoorAir", "outdoorAir"],
+    ["suctionLine", null],
+  ])("taken from a psychrometer by a probe at %s sends both its halves to %s", async (from, to) => {
+    const phone = await startPhone({ connected: [PSYCHROMETER, CLAMP] });
+    await phone.placement.place(channelId(PSYCHROMETER), "returnAir");
+    await phone.placement.place(channelId(CLAMP), from);
+
+    await phone.placement.place(channelId(CLAMP), "returnAir");
+
+    expect([0, 1].map((index) => positionOf(phone, PSYCHROMETER, index))).toEqual([to, to]);
   });
 
   it("stays with the user's choice whichever instrument connects first", async () => {

@@ -2,7 +2,7 @@ import fs from "node:fs";
 import path from "node:path";
 
 import { MANIFOLD, SUCTION_CLAMP } from "@/dev/simulator/blueprints";
-import { compareVersions } from "@/domain/firmware/version";
+import { orderOfVersions } from "@/domain/firmware/version";
 import { instrumentIdOf } from "@/domain/instruments/instrument";
 
 import { startPhone, unwatched } from "../support/phone";
@@ -23,7 +23,7 @@ async function update(phone, task = {}) {
 }
 
 it("takes 1.10.0 to be newer than 1.9.0", () => {
-  expect(compareVersions("1.10.0", "1.9.0")).toBeGreaterThan(0);
+  expect(orderOfVersions("1.10.0", "1.9.0")).toBeGreaterThan(0);
 });
 
 describe("an update", () => {

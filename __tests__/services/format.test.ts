@@ -77,6 +77,16 @@ describe("a quantity's field", () => {
     expect(read(format, "mass", typed)).toBe(1.275);
   });
 
+  it("does not read 30,000 microns as 30", () => {
+    expect(read(english, "vacuum", "30,000")).toContain("could mean thousands");
+  });
+
+  it("trusts the keypad's decimal mark, whatever the language", () => {
+    const englishOnGermanPhone = createFormat({ language: "en", ...METRIC }, GERMAN);
+
+    expect(read(englishOnGermanPhone, "mass", "1,275")).toBe(1.275);
+  });
+
   it("names its range", () => {
     expect(read(english, "vacuum", "30000")).toBe("Must be between 0 and 25000 microns");
   });

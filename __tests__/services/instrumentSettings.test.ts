@@ -5,7 +5,7 @@ import { BASIC_MANIFOLD, MANIFOLD, TEST_LOCK_CODE } from "@/dev/simulator/bluepr
 import { instrumentIdOf } from "@/domain/instruments/instrument";
 
 import { startPhone } from "../support/phone";
-import { finish, pass, seconds } from "../support/time";
+import { finish, pass, seconds, shiftClock } from "../support/time";
 
 const ID = instrumentIdOf(MANIFOLD);
 const HIGH_ALARM = { low: null, high: 10.4, enabled: true };
@@ -123,6 +123,14 @@ describe("a lock", () => {
     await pass(seconds(60));
 
     await expect(lock(phone)).resolves.toBeUndefined();
+  });
+
+  it("stays blocked when the clock is set back", async () => {
+    const phone = await failTimes(await startWithManifold(), 3);
+
+    shiftClock(-seconds(600));
+
+    expect(phone.lock.blockLeftMs()).toBe(seconds(60));
   });
 
   it("stays blocked across a restart", async () => {

@@ -154,3 +154,14 @@ describe.each([
     expect(spans.slice(1).filter(({ afterGap }) => afterGap)).toHaveLength(1);
   });
 });
+
+it("moves a unit's campaigns with it to another customer", async () => {
+  const phone = await startPhone();
+  const [job, { customerId }] = [await addJob(phone), await addJob(phone)];
+  await addCampaign(phone, job);
+  const { equipment } = phone.directory;
+
+  await equipment.save({ ...(await equipment.find(job.equipmentId)), customerId });
+
+  expect((await phone.latestCampaign()).customerId).toBe(customerId);
+});

@@ -2,8 +2,8 @@ import { ActionButton } from "@/components/base/ActionButton";
 import { DeleteButton } from "@/components/base/DeleteButton";
 import { FactList } from "@/components/base/FactList";
 import { GroupHeading } from "@/components/base/GroupHeading";
-import { RoundButton } from "@/components/base/RoundButton";
-import { EquipmentCard } from "@/components/directory/EquipmentCard";
+import { DiscButton } from "@/components/base/DiscButton";
+import { UnitCard } from "@/components/directory/UnitCard";
 import { DetailScreen } from "@/components/layout/DetailScreen";
 import { PendingScreen } from "@/components/layout/PendingScreen";
 import { useFormat } from "@/contexts/FormatContext";
@@ -47,7 +47,7 @@ export function CustomerScreen({ route, navigation }: ScreenProps<"Customer">) {
       title={customer.name}
       subtitle={t("job.customer")}
       accessory={
-        <RoundButton
+        <DiscButton
           icon="pencil-outline"
           label={t("common.edit")}
           onPress={() => navigation.navigate("EditCustomer", { customerId })}
@@ -64,7 +64,7 @@ export function CustomerScreen({ route, navigation }: ScreenProps<"Customer">) {
       <FactList facts={facts} />
       {units.length > 0 && <GroupHeading>{t("directory.equipment.title")}</GroupHeading>}
       {units.map((unit) => (
-        <EquipmentCard key={unit.id} unit={unit} />
+        <UnitCard key={unit.id} unit={unit} />
       ))}
       <DeleteButton
         name={customer.name}

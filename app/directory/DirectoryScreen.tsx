@@ -3,10 +3,10 @@ import { useState } from "react";
 
 import { ActionButton } from "@/components/base/ActionButton";
 import { NothingHere } from "@/components/base/NothingHere";
-import { RecordCard } from "@/components/base/RecordCard";
+import { LinkCard } from "@/components/base/LinkCard";
 import { SegmentBar } from "@/components/base/SegmentBar";
 import { StateBadge } from "@/components/base/StateBadge";
-import { EquipmentCard } from "@/components/directory/EquipmentCard";
+import { UnitCard } from "@/components/directory/UnitCard";
 import { SearchBox } from "@/components/forms/SearchBox";
 import { ListControls } from "@/components/layout/ListControls";
 import { TabList } from "@/components/layout/TabList";
@@ -72,7 +72,7 @@ export function DirectoryScreen() {
           search={search}
           whenEmpty={whenEmpty}
           cardOf={({ id, name, siteAddress, equipmentCount: count }) => (
-            <RecordCard
+            <LinkCard
               icon={ICONS.customers}
               title={name}
               lines={[siteAddress, count > 0 && t("directory.units", { count })]}
@@ -87,7 +87,7 @@ export function DirectoryScreen() {
           search={search}
           whenEmpty={whenEmpty}
           cardOf={({ id, name, certificationNo, isDefault }) => (
-            <RecordCard
+            <LinkCard
               icon={ICONS.operators}
               title={name}
               lines={[certificationNo]}
@@ -102,7 +102,7 @@ export function DirectoryScreen() {
           query={equipment}
           search={search}
           whenEmpty={whenEmpty}
-          cardOf={(unit) => <EquipmentCard unit={unit} owner={unit.customerName} />}
+          cardOf={(unit) => <UnitCard unit={unit} owner={unit.customerName} />}
         />
       )}
     </TabScreen>

@@ -3,7 +3,7 @@ import { Controller, useForm } from "react-hook-form";
 
 import { DeleteButton } from "@/components/base/DeleteButton";
 import { RowGroup } from "@/components/base/RowGroup";
-import { ToggleRow } from "@/components/base/ToggleRow";
+import { OnOffRow } from "@/components/base/OnOffRow";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextEntry } from "@/components/forms/TextEntry";
 import { PendingScreen } from "@/components/layout/PendingScreen";
@@ -61,7 +61,7 @@ function Form({ title, operator, isNew }: { title: string; operator: Operator; i
           control={form.control}
           name="isDefault"
           render={({ field }) => (
-            <ToggleRow
+            <OnOffRow
               title={t("settings.defaultOperator")}
               detail={t("directory.defaultHint")}
               isOn={field.value}

@@ -2,7 +2,7 @@ import { Aside } from "@/components/base/Aside";
 import { DeleteButton } from "@/components/base/DeleteButton";
 import { FactList } from "@/components/base/FactList";
 import { PagedSection } from "@/components/base/PagedSection";
-import { RoundButton } from "@/components/base/RoundButton";
+import { DiscButton } from "@/components/base/DiscButton";
 import { CampaignCard } from "@/components/campaigns/CampaignCard";
 import { CertificatesOf } from "@/components/certificates/CertificatesOf";
 import { DetailScreen } from "@/components/layout/DetailScreen";
@@ -55,7 +55,7 @@ export function EquipmentScreen({ route, navigation }: ScreenProps<"Equipment">)
       title={label}
       subtitle={t("job.equipment")}
       accessory={
-        <RoundButton
+        <DiscButton
           icon="pencil-outline"
           label={t("common.edit")}
           onPress={() => navigation.navigate("EditEquipment", { equipmentId })}

@@ -3,7 +3,7 @@ import { Controller, useForm } from "react-hook-form";
 
 import { Aside } from "@/components/base/Aside";
 import { Surface } from "@/components/base/Surface";
-import { ToggleRow } from "@/components/base/ToggleRow";
+import { OnOffRow } from "@/components/base/OnOffRow";
 import { FieldPair } from "@/components/forms/FieldPair";
 import { QuantityEntry } from "@/components/forms/QuantityEntry";
 import { InstrumentForm } from "@/components/instruments/InstrumentForm";
@@ -60,7 +60,7 @@ export function AlarmsScreen({ route }: ScreenProps<"Alarms">) {
             control={form.control}
             name={`${channelField(channel)}.enabled`}
             render={({ field }) => (
-              <ToggleRow
+              <OnOffRow
                 title={nameOf(channel)}
                 detail={dotted(channel.label, rangeText(format, channel))}
                 isOn={field.value}

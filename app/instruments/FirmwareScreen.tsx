@@ -102,7 +102,7 @@ export function FirmwareScreen({ route }: ScreenProps<"Firmware">) {
           title={t(isUpdated ? "firmware.updated" : "firmware.upToDate")}
         />
       )}
-      <ProblemBanner problem={update.problem} />
+      {!isCurrent && <ProblemBanner problem={update.problem} />}
       <ProblemBanner
         problem={feedProblem}
         detail={isNewer ? t("firmware.held") : undefined}

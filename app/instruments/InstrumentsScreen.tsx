@@ -3,7 +3,7 @@ import { ActivityIndicator, RefreshControl } from "react-native";
 import { Aside } from "@/components/base/Aside";
 import { GroupHeading } from "@/components/base/GroupHeading";
 import { NothingHere } from "@/components/base/NothingHere";
-import { RoundButton } from "@/components/base/RoundButton";
+import { DiscButton } from "@/components/base/DiscButton";
 import { Row } from "@/components/base/Row";
 import { BluetoothBanner } from "@/components/instruments/BluetoothBanner";
 import { InstrumentCard } from "@/components/instruments/InstrumentCard";
@@ -60,7 +60,7 @@ export function InstrumentsScreen() {
         most: MAX_CONNECTED_INSTRUMENTS,
       })}
       headerButtons={
-        <RoundButton icon="refresh" label={t("instruments.rescan")} onPress={rescan.run} />
+        <DiscButton icon="refresh" label={t("instruments.rescan")} onPress={rescan.run} />
       }
     >
       <TabScroll

@@ -15,6 +15,7 @@ import { useChargeForms } from "@/hooks/useChargeForms";
 import { useJob } from "@/hooks/useJob";
 import { useVisibleStore } from "@/hooks/useVisibleStore";
 import { CHARGE_SOURCES } from "@/services/checks/chargeGuide";
+import { shownValue } from "@/services/live/shownValue";
 
 const SYSTEMS = [...METERING_DEVICES, "heating"] as const;
 
@@ -23,8 +24,13 @@ export function ChargeSetupScreen() {
   const { t } = useFormat();
   const choice = useJob();
   const series = useVisibleStore(live.store, (state) => state.series);
-  const outdoor = series.find(CHARGE_SOURCES.outdoorCelsius);
-  const wetBulb = series.find(CHARGE_SOURCES.wetBulbCelsius);
+  const { outdoor, wetBulb } = useVisibleStore(live.store, (state) => {
+    const reading = state.series.filter(({ key }) => shownValue(state, key) !== null);
+    return {
+      outdoor: reading.find(CHARGE_SOURCES.outdoorCelsius),
+      wetBulb: reading.find(CHARGE_SOURCES.wetBulbCelsius),
+    };
+  });
   const forms = useChargeForms(choice, { outdoor: Boolean(outdoor), wetBulb: Boolean(wetBulb) });
   const { expansionValve: valve, fixedOrifice: orifice } = forms;
 
@@ -40,7 +46,7 @@ export function ChargeSetupScreen() {
   }
 
   return (
-    <CheckSetup kind="charge" job={choice} onStart={start}>
+    <CheckSetup kind="charge" choice={choice} isDirty={forms.isDirty} onStart={start}>
       <Field label={t("checks.charge.system")}>
         <ChoiceList
           choices={SYSTEMS.map((value) => ({ value, label: t(`meteringDevices.${value}`) }))}

@@ -23,7 +23,7 @@ export function EvacuationSetupScreen() {
   const choice = useJob();
   const vacuum = useProbeChoice("vacuum");
   const remembered = settings.store.getState();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(evacuationForm(format, remembered)),
     defaultValues: {
       evacuationHoldMinutes: format.shortNumber(remembered.evacuationHoldMinutes),
@@ -45,7 +45,7 @@ export function EvacuationSetupScreen() {
   });
 
   return (
-    <CheckSetup kind="evacuation" job={choice} onStart={start}>
+    <CheckSetup kind="evacuation" choice={choice} isDirty={formState.isDirty} onStart={start}>
       <RowGroup title={t("checks.probes")}>
         <ProbeRow
           title={t("kinds.vacuum")}

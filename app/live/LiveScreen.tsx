@@ -3,7 +3,7 @@ import { useState } from "react";
 
 import { ActionButton } from "@/components/base/ActionButton";
 import { NothingHere } from "@/components/base/NothingHere";
-import { RoundButton } from "@/components/base/RoundButton";
+import { DiscButton } from "@/components/base/DiscButton";
 import { ChecksSheet } from "@/components/checks/ChecksSheet";
 import { LiveGraph } from "@/components/graph/LiveGraph";
 import { TabScreen } from "@/components/layout/TabScreen";
@@ -31,7 +31,7 @@ export function LiveScreen() {
     <>
       <RefrigerantButton />
       {count > 0 && (
-        <RoundButton
+        <DiscButton
           icon={showsGraph ? "view-grid-outline" : "chart-line"}
           label={t(showsGraph ? "live.showTiles" : "live.showGraph")}
           onPress={() => setShowsGraph(!showsGraph)}

@@ -23,7 +23,7 @@ export function TightnessSetupScreen() {
   const pressure = useProbeChoice("pressure", ["highSide", "lowSide"]);
   const temperature = useProbeChoice("temperature", ["liquidLine", "suctionLine", "outdoorAir"]);
   const remembered = settings.store.getState();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(tightnessForm(format)),
     defaultValues: {
       tightnessHoldMinutes: format.shortNumber(remembered.tightnessHoldMinutes),
@@ -47,7 +47,7 @@ export function TightnessSetupScreen() {
   });
 
   return (
-    <CheckSetup kind="tightness" job={choice} onStart={start}>
+    <CheckSetup kind="tightness" choice={choice} isDirty={formState.isDirty} onStart={start}>
       <RowGroup title={t("checks.probes")}>
         <ProbeRow
           title={t("quantities.pressure")}

@@ -16,16 +16,24 @@ import type { PendingImport } from "@/services/backup/backup";
 import { lastBackupText } from "@/services/wording/labels";
 
 export function BackupScreen() {
-  const { backup, settings } = useServices();
+  const { backup, settings, ports } = useServices();
   const format = useFormat();
   const { t } = format;
   const lastBackupAt = useStore(settings.store, (state) => state.lastBackupAt);
   const [fraction, setFraction] = useState(0);
   const [pending, setPending] = useState<PendingImport | null>(null);
 
-  const exporting = useTask(() => {
+  const exporting = useTask(async () => {
     setFraction(0);
-    return backup.exportAndShare(setFraction);
+    await backup.exportAndShare(setFraction);
+    // The share sheet does not say whether it was cancelled, and a false date would reassure.
+    const answer = await ports.dialogs.ask({
+      title: t("backup.savedTitle"),
+      message: t("backup.savedMessage"),
+      choices: [{ answer: "yes", label: t("common.yes") }],
+      cancelLabel: t("common.no"),
+    });
+    if (answer) await settings.update({ lastBackupAt: Date.now() });
   }, "inline");
   const picking = useTask(async () => setPending(await backup.pickAndInspect()), "inline");
 

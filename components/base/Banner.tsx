@@ -8,7 +8,7 @@ import { usePalette } from "@/contexts/PaletteContext";
 import { ChoiceTag } from "./ChoiceTag";
 import type { IconName } from "./Icon";
 import { IconDisc } from "./IconDisc";
-import { RoundButton } from "./RoundButton";
+import { DiscButton } from "./DiscButton";
 import { Row } from "./Row";
 import { Titled } from "./Titled";
 
@@ -39,7 +39,7 @@ export function Banner({ tone, icon, title, detail, action, onDismiss }: Props) 
         <IconDisc icon={icon} tone={tone} />
         <Titled title={title} detail={detail} />
         {onDismiss && (
-          <RoundButton isBare icon="close" label={t("common.dismiss")} onPress={onDismiss} />
+          <DiscButton isBare icon="close" label={t("common.dismiss")} onPress={onDismiss} />
         )}
       </Row>
       {action && <ChoiceTag {...action} />}

@@ -20,8 +20,8 @@ export function Snackbar() {
   const styles = useThemed();
   const bottom = useTabBarEdges().top + SPACE.medium;
   const notice = useStore(notices.store, (state) => state.notice);
-  const isProblem = notice !== null && "problem" in notice;
-  const text = isProblem ? t(`problems.${notice.problem}`) : notice?.text;
+  const isProblem = notice !== null && ("problem" in notice || notice.isWarning);
+  const text = notice && "problem" in notice ? t(`problems.${notice.problem}`) : notice?.text;
 
   useEffect(() => {
     if (!notice || !text) return;

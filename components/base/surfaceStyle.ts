@@ -3,7 +3,7 @@ import type { ViewStyle } from "react-native";
 import { RADIUS } from "@/constants/design";
 import type { Palette } from "@/constants/palettes";
 
-export const CARD_PADDING = 14;
+const CARD_PADDING = 14;
 
 /** The flat, round, faintly outlined card that most things sit on. */
 export function surfaceStyle(palette: Palette): ViewStyle {

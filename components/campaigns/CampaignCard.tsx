@@ -7,7 +7,7 @@ import { dotted } from "@/services/wording/format";
 import { campaignHeading } from "@/services/wording/labels";
 
 import { CampaignBadge } from "./CampaignBadge";
-import { RecordCard } from "../base/RecordCard";
+import { LinkCard } from "../base/LinkCard";
 import { CHECK_ICONS } from "../checks/checkIcons";
 
 export function CampaignCard({ campaign }: { campaign: CampaignWithJob }) {
@@ -25,7 +25,7 @@ export function CampaignCard({ campaign }: { campaign: CampaignWithJob }) {
   }
 
   return (
-    <RecordCard
+    <LinkCard
       icon={check ? CHECK_ICONS[check.kind] : "chart-line"}
       title={title}
       lines={[subtitle, dotted(format.dateTime(startedAt), interruption)]}

@@ -12,7 +12,7 @@ import { duration } from "@/services/wording/dates";
 
 import { AppText } from "../base/AppText";
 import { Pending } from "../base/Pending";
-import { RoundButton } from "../base/RoundButton";
+import { DiscButton } from "../base/DiscButton";
 import { Row } from "../base/Row";
 import { Graph } from "../graph/Graph";
 
@@ -55,19 +55,19 @@ export function CampaignGraph({ campaign, keys }: { campaign: OpenCampaign; keys
   return (
     <Graph data={data} onTouch={setTouchedAt}>
       <Row spread gap="tiny">
-        <RoundButton icon="chevron-left" label={t("graph.earlier")} onPress={() => move(-1)} />
-        <RoundButton
+        <DiscButton icon="chevron-left" label={t("graph.earlier")} onPress={() => move(-1)} />
+        <DiscButton
           icon="magnify-minus-outline"
           label={t("graph.zoomOut")}
           onPress={() => zoom(ZOOM_STEP)}
         />
         <AppText variant="label">{duration(lengthMs / SECOND_MS)}</AppText>
-        <RoundButton
+        <DiscButton
           icon="magnify-plus-outline"
           label={t("graph.zoomIn")}
           onPress={() => zoom(1 / ZOOM_STEP)}
         />
-        <RoundButton icon="chevron-right" label={t("graph.later")} onPress={() => move(1)} />
+        <DiscButton icon="chevron-right" label={t("graph.later")} onPress={() => move(1)} />
       </Row>
     </Graph>
   );

@@ -4,7 +4,7 @@ import { useFormat } from "@/contexts/FormatContext";
 import type { CertificateListing } from "@/domain/records/certificate";
 import { dotted } from "@/services/wording/format";
 
-import { RecordCard } from "../base/RecordCard";
+import { LinkCard } from "../base/LinkCard";
 import { VerdictBadge } from "../campaigns/VerdictBadge";
 
 export function CertificateCard({ certificate }: { certificate: CertificateListing }) {
@@ -12,7 +12,7 @@ export function CertificateCard({ certificate }: { certificate: CertificateListi
   const navigation = useNavigation();
   const { dateTime } = useFormat();
   return (
-    <RecordCard
+    <LinkCard
       icon="certificate-outline"
       title={number}
       lines={[dotted(equipmentLabel, customerName), dateTime(createdAt)]}

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useForm } from "react-hook-form";
 import { Keyboard } from "react-native";
 
@@ -23,7 +23,7 @@ import { ActionButton } from "../base/ActionButton";
 import { GroupHeading } from "../base/GroupHeading";
 import { RowGroup } from "../base/RowGroup";
 import { SegmentBar } from "../base/SegmentBar";
-import { ToggleRow } from "../base/ToggleRow";
+import { OnOffRow } from "../base/OnOffRow";
 import { Field } from "../forms/Field";
 import { FieldPair } from "../forms/FieldPair";
 import { QuantityEntry } from "../forms/QuantityEntry";
@@ -45,11 +45,19 @@ export function CertificateForm({ campaign, relatedChecks, onIssued }: Props) {
   const [leftOut, setLeftOut] = useState<Record<string, boolean>>({});
   const [chosenResult, setChosenResult] = useState<CertificateResult | null>(null);
   const [isSigning, setSigning] = useState(false);
+  const [isIssued, setIssued] = useState(false);
+  const [lacksJob] = useState(!campaign.customer || !campaign.equipment || !campaign.operator);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(certificateForm(format)),
     defaultValues: { companyName, addedKg: "", recoveredKg: "", remarks: campaign.remarks },
   });
-  const allowLeaving = useLeaveGuard(formState.isDirty);
+  const allowLeaving = useLeaveGuard(formState.isDirty || chosenResult !== null);
+
+  // The user may close the sheet before or after the certificate is stored.
+  const showCertificate = useEffectEvent(() => onIssued(id));
+  useEffect(() => {
+    if (isIssued && !isSigning) showCertificate();
+  }, [isIssued, isSigning]);
 
   const included = relatedChecks.filter((other) => !leftOut[other.id]);
   const result =
@@ -77,6 +85,7 @@ export function CertificateForm({ campaign, relatedChecks, onIssued }: Props) {
         signaturePng,
       });
       allowLeaving();
+      setIssued(true);
     })();
   }
 
@@ -105,9 +114,10 @@ export function CertificateForm({ campaign, relatedChecks, onIssued }: Props) {
           hint={t("certificates.companyHint")}
         />
       )}
+      {lacksJob && <CertificateSubject campaign={campaign} />}
       <RowGroup title={t("certificates.include")}>
         {relatedChecks.map(({ id: otherId, check, startedAt }) => (
-          <ToggleRow
+          <OnOffRow
             key={otherId}
             title={t(`checks.kinds.${check.kind}`)}
             detail={dotted(t(`verdicts.${check.outcome.verdict}`), format.dateTime(startedAt))}
@@ -132,13 +142,9 @@ export function CertificateForm({ campaign, relatedChecks, onIssued }: Props) {
         />
       </FieldPair>
       <TextEntry multiline control={control} name="remarks" label={t("campaigns.remarks")} />
-      <CertificateSubject campaign={campaign} />
+      {!lacksJob && <CertificateSubject campaign={campaign} />}
       {isSigning && result && (
-        <SigningSheet
-          onSigned={(png) => issue(result, png)}
-          onDone={() => onIssued(id)}
-          onClosed={() => setSigning(false)}
-        />
+        <SigningSheet onSigned={(png) => issue(result, png)} onClosed={() => setSigning(false)} />
       )}
     </DetailScreen>
   );

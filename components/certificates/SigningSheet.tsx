@@ -23,8 +23,6 @@ import { FloatingSheet } from "../sheets/FloatingSheet";
 interface Props {
   /** If it fails, the sheet stays open with the signature in it, for another try. */
   onSigned: (pngBase64: string) => Promise<void>;
-  /** Follows a successful `onSigned`, once the sheet has gone. */
-  onDone: () => void;
   onClosed: () => void;
 }
 
@@ -38,7 +36,7 @@ async function capturePng(canvas: Svg | null): Promise<string> {
   return png.replace(/\s/g, "");
 }
 
-export function SigningSheet({ onSigned, onDone, onClosed }: Props) {
+export function SigningSheet({ onSigned, onClosed }: Props) {
   const { t } = useFormat();
   const styles = useThemed();
   const sheet = useSheet(onClosed);
@@ -60,7 +58,7 @@ export function SigningSheet({ onSigned, onDone, onClosed }: Props) {
   const issue = useTask(async () => {
     if (!isSigned(lines)) throw new Problem("signatureEmpty");
     await onSigned(await capturePng(canvas.current));
-    sheet.close(onDone);
+    sheet.close();
   }, "inline");
 
   const footer = (

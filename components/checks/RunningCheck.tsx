@@ -1,7 +1,7 @@
 import { useFormat } from "@/contexts/FormatContext";
 import { useServices } from "@/contexts/ServicesContext";
 import type { Check } from "@/domain/checks/check";
-import { useConfirm } from "@/hooks/useConfirm";
+import { useStopRecording } from "@/hooks/useStopRecording";
 import { useTask } from "@/hooks/useTask";
 import type { HoldProgress } from "@/services/checks/holdGuide";
 import type { Recording } from "@/services/recording/recorder";
@@ -15,6 +15,7 @@ import { ActionButton } from "../base/ActionButton";
 import { ButtonRow } from "../base/ButtonRow";
 import { CampaignBadge } from "../campaigns/CampaignBadge";
 import { DetailScreen } from "../layout/DetailScreen";
+import { LiveWarnings } from "../live/LiveWarnings";
 import { RecordingTrouble } from "../recording/RecordingTrouble";
 
 interface Props {
@@ -31,23 +32,22 @@ const STEPS = {
 } as const;
 
 export function RunningCheck({ recording, check, hold, subtitle }: Props) {
-  const { checks, recorder } = useServices();
+  const { checks } = useServices();
   const { t } = useFormat();
-  const confirm = useConfirm();
   const beginHold = useTask(checks.beginHold);
 
   const hasVerdict = check.outcome.verdict !== "inconclusive";
   const isPastFirstStep = hold ? hold.secondsLeft !== null : hasVerdict;
   const isHolding = hold !== null && isPastFirstStep;
 
-  const stop = useTask(async () => {
-    const question = {
-      title: t("checks.stopEarlyTitle"),
-      message: t("checks.stopEarlyMessage"),
-      action: t("checks.stopEarly"),
-    };
-    if (!isHolding || hasVerdict || (await confirm(question))) await recorder.stop();
-  });
+  const stop = useStopRecording(
+    isHolding &&
+      !hasVerdict && {
+        title: t("checks.stopEarlyTitle"),
+        message: t("checks.stopEarlyMessage"),
+        action: t("checks.stopEarly"),
+      },
+  );
 
   const footer = (
     <ButtonRow>
@@ -88,6 +88,7 @@ export function RunningCheck({ recording, check, hold, subtitle }: Props) {
         labels={STEPS[check.kind].map((step) => t(`checks.steps.${step}`))}
         current={isPastFirstStep ? 1 : 0}
       />
+      <LiveWarnings />
       <RecordingTrouble recording={recording} />
       {check.kind === "tightness" && hold && (
         <TightnessProgress check={check} hold={hold} graph={graph} />

@@ -46,6 +46,13 @@ export function ChoiceList<Value extends string | null>(props: ChoiceListProps<V
     name !== "" && !matches.some(({ label }) => foldForSearch(label) === foldForSearch(name));
   const isTooLong = name.length > MAX_NAME_LENGTH;
 
+  function takeTyped(): void {
+    const [match, rival] = matches;
+    if (name === "" || rival) return;
+    if (match) onChoose(match.value);
+    else if (!isTooLong) onAdd?.(name);
+  }
+
   return (
     <View style={styles.list}>
       {(onAdd || choices.length > MOST_CHOICES_WITHOUT_SEARCH) && (
@@ -53,6 +60,7 @@ export function ChoiceList<Value extends string | null>(props: ChoiceListProps<V
           label={t(onAdd ? "common.searchOrAdd" : "common.search")}
           value={search}
           onChange={setSearch}
+          onSubmit={takeTyped}
         />
       )}
       {matches.slice(0, shownCount).map(({ value, label, detail }) => (

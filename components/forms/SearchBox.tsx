@@ -2,20 +2,21 @@ import { useFormat } from "@/contexts/FormatContext";
 
 import { InputBox } from "./InputBox";
 import { Icon } from "../base/Icon";
-import { RoundButton } from "../base/RoundButton";
+import { DiscButton } from "../base/DiscButton";
 
 interface Props {
   label: string;
   value: string;
   onChange: (text: string) => void;
+  onSubmit?: () => void;
 }
 
 const MAX_SEARCH_LENGTH = 200;
 
-export function SearchBox({ label, value, onChange }: Props) {
+export function SearchBox({ label, value, onChange, onSubmit }: Props) {
   const { t } = useFormat();
   const clear = (
-    <RoundButton isBare icon="close" label={t("common.clear")} onPress={() => onChange("")} />
+    <DiscButton isBare icon="close" label={t("common.clear")} onPress={() => onChange("")} />
   );
   return (
     <InputBox
@@ -26,7 +27,8 @@ export function SearchBox({ label, value, onChange }: Props) {
       onChangeText={onChange}
       maxLength={MAX_SEARCH_LENGTH}
       autoCorrect={false}
-      returnKeyType="search"
+      returnKeyType={onSubmit ? "done" : "search"}
+      onSubmitEditing={onSubmit}
       before={<Icon name="magnify" ink="quietText" />}
       after={value !== "" && clear}
     />

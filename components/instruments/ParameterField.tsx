@@ -6,7 +6,7 @@ import { parameterField } from "@/services/forms/instrumentForms";
 import { parameterName } from "@/services/wording/parameters";
 
 import { RowGroup } from "../base/RowGroup";
-import { ToggleRow } from "../base/ToggleRow";
+import { OnOffRow } from "../base/OnOffRow";
 import { NumberEntry } from "../forms/NumberEntry";
 import { Picker } from "../forms/Picker";
 
@@ -41,7 +41,7 @@ export function ParameterField({ parameter, control }: Props) {
     case "switch":
       return (
         <RowGroup>
-          <ToggleRow
+          <OnOffRow
             title={label}
             isOn={value !== "0"}
             onChange={(isOn) => onChange(isOn ? "1" : "0")}

@@ -6,7 +6,7 @@ import { MAX_CONNECTED_INSTRUMENTS } from "@/domain/limits";
 import { useConnect } from "@/hooks/useConnect";
 import { dotted } from "@/services/wording/format";
 
-import { RecordCard } from "../base/RecordCard";
+import { LinkCard } from "../base/LinkCard";
 
 /** One tap for the instruments used last time. */
 export function ReconnectOffer() {
@@ -28,7 +28,7 @@ export function ReconnectOffer() {
 
   const kinds = dotted(...lastUsed.map(({ kind }) => t(`kinds.${kind}`)));
   return (
-    <RecordCard
+    <LinkCard
       icon="history"
       title={t("instruments.reconnectLast")}
       lines={[kinds]}

@@ -10,7 +10,7 @@ import { themedStyles } from "@/contexts/PaletteContext";
 
 import { Page } from "./Page";
 import { AppText } from "../base/AppText";
-import { RoundButton } from "../base/RoundButton";
+import { DiscButton } from "../base/DiscButton";
 import { Row } from "../base/Row";
 
 interface Props {
@@ -38,7 +38,7 @@ export function DetailScreen({ title, subtitle, accessory, footer, isFullWidth, 
   return (
     <Page>
       <Row gap="medium" style={styles.header}>
-        <RoundButton
+        <DiscButton
           icon="arrow-left"
           label={t("common.back")}
           onPress={() => navigation.goBack()}

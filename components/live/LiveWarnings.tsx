@@ -1,12 +1,12 @@
 import { useFormat } from "@/contexts/FormatContext";
 import { useServices } from "@/contexts/ServicesContext";
 import { LOW_BATTERY_PERCENT } from "@/domain/instruments/instrument";
-import { useConnect } from "@/hooks/useConnect";
 import { useTask } from "@/hooks/useTask";
 import { useVisibleStore } from "@/hooks/useVisibleStore";
 import { refrigerantSettings } from "@/services/live/conditions";
 import { instrumentName } from "@/services/wording/labels";
 
+import { ConnectionWarning } from "./ConnectionWarning";
 import { RefrigerantMismatch } from "./RefrigerantMismatch";
 import { Banner } from "../base/Banner";
 
@@ -17,11 +17,9 @@ export function LiveWarnings() {
   const { t } = format;
   const links = useVisibleStore(connections.store, (state) => state);
   const lookSwapped = useVisibleStore(live.store, (state) => state.clampsLookSwapped);
-  const connect = useConnect();
   const swap = useTask(placement.swapClamps);
 
   const all = Object.values(links.connections);
-  const lost = all.filter((link) => link.status === "failed" && link.problem === "connectionLost");
   const lowBatteries = all.flatMap(({ instrument, status }) => {
     const percent = links.vitals[instrument.id]?.batteryPercent ?? null;
     const isLow = status === "connected" && percent !== null && percent <= LOW_BATTERY_PERCENT;
@@ -32,16 +30,8 @@ export function LiveWarnings() {
 
   return (
     <>
-      {lost.map(({ instrument }) => (
-        <Banner
-          key={instrument.id}
-          tone="danger"
-          icon="bluetooth-off"
-          title={t("problems.connectionLost")}
-          detail={instrumentName(format, instrument)}
-          action={{ label: t("live.reconnect"), onPress: () => connect(instrument) }}
-          onDismiss={() => connections.disconnect(instrument.id)}
-        />
+      {all.map((connection) => (
+        <ConnectionWarning key={connection.instrument.id} connection={connection} />
       ))}
       {lookSwapped && (
         <Banner

@@ -5,7 +5,7 @@ import { useRecords } from "@/hooks/useRecords";
 import { dotted } from "@/services/wording/format";
 
 import { JobFields } from "./JobFields";
-import { RecordCard } from "../base/RecordCard";
+import { LinkCard } from "../base/LinkCard";
 import { RefrigerantMismatch } from "../live/RefrigerantMismatch";
 
 /** A commissioning is several recordings of one unit, so the last one's job is a tap away. */
@@ -17,7 +17,7 @@ export function NewJobFields({ choice: { job, equipment, change } }: { choice: J
   return (
     <>
       {last?.customer && job.customerId === null && (
-        <RecordCard
+        <LinkCard
           icon="history"
           title={t("job.sameAsLast")}
           lines={[dotted(last.equipment?.label, last.customer.name)]}

@@ -1,6 +1,5 @@
 import { useFormat } from "@/contexts/FormatContext";
-import { useServices } from "@/contexts/ServicesContext";
-import { useTask } from "@/hooks/useTask";
+import { useStopRecording } from "@/hooks/useStopRecording";
 import type { Recording } from "@/services/recording/recorder";
 import { duration, stopwatch } from "@/services/wording/dates";
 
@@ -12,6 +11,7 @@ import { Spotlight } from "../base/Spotlight";
 import { SpotlightFigure } from "../base/SpotlightFigure";
 import { LiveGraph } from "../graph/LiveGraph";
 import { DetailScreen } from "../layout/DetailScreen";
+import { LiveWarnings } from "../live/LiveWarnings";
 
 export function PlainRecording({
   recording,
@@ -22,7 +22,7 @@ export function PlainRecording({
 }) {
   const { campaign, elapsedSeconds, durationSeconds, sampleCount } = recording;
   const { t } = useFormat();
-  const stop = useTask(useServices().recorder.stop);
+  const stop = useStopRecording();
   const isCompact = elapsedSeconds >= 3600;
   const timeLeft =
     durationSeconds === null
@@ -43,6 +43,7 @@ export function PlainRecording({
         />
       }
     >
+      <LiveWarnings />
       <RecordingTrouble recording={recording} />
       <Spotlight>
         <Row>

@@ -1,3 +1,4 @@
+import { usePreventRemove } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 
 import { useFormat } from "@/contexts/FormatContext";
@@ -13,11 +14,12 @@ import { ButtonRow } from "../base/ButtonRow";
 import { FigureTable } from "../base/FigureTable";
 import { Meter } from "../base/Meter";
 import { ProblemBanner } from "../base/ProblemBanner";
-import { ChoiceList } from "../forms/ChoiceList";
+import { RowGroup } from "../base/RowGroup";
+import { OnOffRow } from "../base/OnOffRow";
+import { type Choice, ChoiceList } from "../forms/ChoiceList";
 import { Field } from "../forms/Field";
 import { DetailScreen } from "../layout/DetailScreen";
 
-const PREFERENCES = ["phone", "backup"] as const;
 const MOST_NUMBERS_NAMED = 10;
 
 /** What an import would do, before it does it. */
@@ -28,20 +30,36 @@ export function ImportReview({
   pending: PendingImport;
   onClose: () => void;
 }) {
-  const { tallies, sharedNumbers, settingsDiffer, isFreshPhone, createdAt } = pending;
+  const { tallies, sharedNumbers, settingsDiffer, isPhoneEmpty, createdAt } = pending;
   const { backup, notices, settings } = useServices();
   const { t, dateTime } = useFormat();
-  const [preference, setPreference] = useState<Preference>(isFreshPhone ? "backup" : "phone");
+  const [preference, setPreference] = useState<Preference>("phone");
+  // A replacement phone, with nothing of its own yet, surely wants the old one's settings.
+  const [takesSettings, setTakesSettings] = useState(
+    isPhoneEmpty && settings.store.getState().companyName === "",
+  );
   const [fraction, setFraction] = useState(0);
   useEffect(() => () => backup.discard(pending), [backup, pending]);
 
   const merge = useTask(async () => {
     await backup.merge(pending, preference, setFraction);
+    if (takesSettings) backup.adoptSettings(pending).catch(notices.report);
     // The backup may have brought another language.
     notices.confirm(settings.formatStore.getState().t("backup.imported"));
     onClose();
   }, "inline");
+  // Leaving would remove the file from under the import.
+  usePreventRemove(merge.isBusy, () => undefined);
 
+  const differing = tallies.reduce((sum, { different }) => sum + different, 0);
+  const preferences: Choice<Preference>[] = [
+    { value: "phone", label: t("backup.prefer.phone") },
+    {
+      value: "backup",
+      label: t("backup.prefer.backup"),
+      detail: t("backup.overwrites", { count: differing }),
+    },
+  ];
   const table = {
     columns: ["", t("backup.added"), t("backup.same"), t("backup.different")],
     rows: tallies.map(({ table, added, same, different }) => [
@@ -82,15 +100,20 @@ export function ImportReview({
           detail={sharedNumbers.slice(0, MOST_NUMBERS_NAMED).join(", ")}
         />
       )}
-      {(settingsDiffer || tallies.some(({ different }) => different > 0)) && (
+      {differing > 0 && (
         <Field label={t("backup.whereDifferent")}>
-          <ChoiceList
-            choices={PREFERENCES.map((value) => ({ value, label: t(`backup.prefer.${value}`) }))}
-            chosen={preference}
-            onChoose={setPreference}
-          />
+          <ChoiceList choices={preferences} chosen={preference} onChoose={setPreference} />
         </Field>
       )}
+      <RowGroup>
+        {settingsDiffer && (
+          <OnOffRow
+            title={t("backup.takeSettings")}
+            isOn={takesSettings}
+            onChange={setTakesSettings}
+          />
+        )}
+      </RowGroup>
       <Aside>{t("backup.deletesNothing")}</Aside>
     </DetailScreen>
   );

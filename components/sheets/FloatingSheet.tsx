@@ -11,7 +11,7 @@ import type { Sheet } from "@/hooks/useSheet";
 
 import { SheetBackdrop, SheetBackground, SheetGrip } from "./sheetParts";
 import { AppText } from "../base/AppText";
-import { RoundButton } from "../base/RoundButton";
+import { DiscButton } from "../base/DiscButton";
 import { Row } from "../base/Row";
 
 interface Props {
@@ -71,7 +71,7 @@ export function FloatingSheet({ sheet, title, height, footer, scrolls = true, ch
             <AppText role="heading" variant="heading">
               {title}
             </AppText>
-            <RoundButton isBare icon="close" label={t("common.close")} onPress={close} />
+            <DiscButton isBare icon="close" label={t("common.close")} onPress={close} />
           </Row>
           {scrolls ? (
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">

@@ -14,6 +14,7 @@ export interface Comparison {
   tallies: Tally[];
   /** Numbers under which the phone and the backup hold different certificates. */
   sharedNumbers: string[];
+  /** The phone has no customer and no campaign yet. */
   isPhoneEmpty: boolean;
 }
 
@@ -38,10 +39,9 @@ export async function compareWithBackup(handle: Handle): Promise<Comparison> {
     WHERE id NOT IN (SELECT id FROM main.certificates)
       AND number IN (SELECT number FROM main.certificates)
     ORDER BY number`);
-  const everyRecord = RECORD_TABLES.map(
-    (table) => sql`SELECT 1 FROM main.${sql.identifier(table)}`,
+  const anyRecord = await handle.values(
+    sql`SELECT 1 FROM main.customers UNION ALL SELECT 1 FROM main.campaigns LIMIT 1`,
   );
-  const anyRecord = await handle.values(sql`${sql.join(everyRecord, sql` UNION ALL `)} LIMIT 1`);
   return {
     tallies,
     sharedNumbers: shared.map(([number]) => number),

@@ -69,15 +69,29 @@ async function copyRecordedRows(
   }
 }
 
-/** Counters only rise, and a certificate finds its campaign and equipment again if they return. */
-async function reconcileCertificates(handle: Handle): Promise<void> {
+/** A link that a deletion emptied comes back with its record. Run it before that is added. */
+async function restoreLinks(handle: Handle): Promise<void> {
+  await handle.run(sql`PRAGMA defer_foreign_keys = ON`);
+  const sameOwner = sql`ours.customer_id = theirs.customer_id`;
+  const links = [
+    ["campaigns", "customer_id", "customers", sql`1`],
+    ["campaigns", "equipment_id", "equipment", sameOwner],
+    ["campaigns", "operator_id", "operators", sql`1`],
+    ["certificates", "campaign_id", "campaigns", sql`1`],
+    ["certificates", "equipment_id", "equipment", sql`1`],
+  ] as const;
+  for (const [table, link, target, condition] of links) {
+    const isReturning = sql`${columnList([link], "ours")} IS NULL AND ${condition}
+      AND ${columnList([link], "theirs")} NOT IN (SELECT id FROM main.${sql.identifier(target)})`;
+    await takeColumns(handle, table, [link], isReturning);
+  }
+}
+
+async function raiseCounters(handle: Handle): Promise<void> {
   await handle.run(sql`
     INSERT INTO main.certificate_counters (year, issued)
     SELECT year, issued FROM backup.certificate_counters WHERE true
     ON CONFLICT DO UPDATE SET issued = max(issued, excluded.issued)`);
-  for (const link of ["campaign_id", "equipment_id"]) {
-    await takeColumns(handle, "certificates", [link], sql`${columnList([link], "ours")} IS NULL`);
-  }
 }
 
 /** Adds the attached backup to the phone's records and deletes nothing. Run it in a transaction. */
@@ -92,13 +106,14 @@ export async function mergeBackup(
     sql`SELECT id FROM backup.operators WHERE is_default`,
   );
 
+  await restoreLinks(handle);
   for (const table of RECORD_TABLES) {
     await addNewRecords(handle, table);
     if (preference === "backup") await takeColumns(handle, table, EDITABLE_COLUMNS[table]);
   }
   await takeColumns(handle, "campaigns", PROGRESS_COLUMNS, sql`theirs.ended_at > ours.ended_at`);
   await copyRecordedRows(handle, campaigns, onProgress);
-  await reconcileCertificates(handle);
+  await raiseCounters(handle);
 
   const preferred = preference === "backup" ? theirDefault : ourDefault;
   await setDefaultOperator(handle, preferred ?? ourDefault ?? theirDefault ?? null);

@@ -3,6 +3,7 @@ import { and, eq, getTableColumns } from "drizzle-orm";
 import type { Equipment } from "@/domain/records/directory";
 
 import type { Handle } from "../database";
+import { campaigns } from "../schema/campaigns";
 import { customers, equipment } from "../schema/directory";
 import { containsWords, searchTextOf } from "../search";
 
@@ -42,6 +43,11 @@ export async function saveEquipment(handle: Handle, unit: Equipment): Promise<vo
   const unhyphenated = refrigerant?.replace("-", "") ?? null;
   const row = { ...unit, searchText: searchTextOf(label, type, serial, refrigerant, unhyphenated) };
   await handle.insert(equipment).values(row).onConflictDoUpdate({ target: equipment.id, set: row });
+  // Its history follows a unit to another owner.
+  await handle
+    .update(campaigns)
+    .set({ customerId: unit.customerId })
+    .where(eq(campaigns.equipmentId, unit.id));
 }
 
 export async function deleteEquipment(handle: Handle, id: string): Promise<void> {

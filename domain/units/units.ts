@@ -57,7 +57,7 @@ const SYSTEM_UNITS = {
   imperial: {
     temperature: unit("°F", FAHRENHEIT_PER_KELVIN, 1, 32),
     temperatureDifference: unit("°F", FAHRENHEIT_PER_KELVIN, 1),
-    mass: unit("lb", 1 / KILOGRAMS_PER_POUND, 2),
+    mass: unit("lb", 1 / KILOGRAMS_PER_POUND, 1),
     altitude: unit("ft", 1 / METRES_PER_FOOT, 0),
   },
 };

@@ -21,8 +21,6 @@ import { readPortableSettings } from "../settings/settings";
 export interface PendingImport extends BackupInfo, Comparison {
   uri: string;
   settingsDiffer: boolean;
-  /** Nothing has been set up on this phone yet, so the backup's settings are surely wanted. */
-  isFreshPhone: boolean;
 }
 
 type OnProgress = (fraction: number) => void;
@@ -32,7 +30,7 @@ const PROGRESS_INTERVAL_MS = 200;
 const IMPORT_SPACE_FACTOR = 2;
 
 export function createBackup(
-  { ports, database, settings }: Core,
+  { ports, database, settings, notices }: Core,
   recorder: Recorder,
   registry: Registry,
 ) {
@@ -82,8 +80,7 @@ export function createBackup(
       database.read(compareWithBackup),
     );
     const settingsDiffer = portable(info.settingsJson) !== ownSettingsJson();
-    const isFreshPhone = comparison.isPhoneEmpty && ownSettingsJson() === portable("{}");
-    return { ...info, ...comparison, uri, settingsDiffer, isFreshPhone };
+    return { ...info, ...comparison, uri, settingsDiffer };
   }
 
   return {
@@ -93,7 +90,6 @@ export function createBackup(
       files.remove(uri);
       await writeFile(uri, createdAt, onProgress);
       await ports.shareSheet.share(uri, "application/octet-stream");
-      await settings.update({ lastBackupAt: createdAt });
     },
 
     /** Null if the user chose no file. Nothing on the phone changes yet. */
@@ -115,11 +111,11 @@ export function createBackup(
       await withBackupAttached(database, sqlite.pathOf(pending.uri), () =>
         database.write((handle) => mergeBackup(handle, preference, onProgress)),
       );
-      await registry.load();
-      if (preference === "backup") {
-        await settings.update(readPortableSettings(pending.settingsJson, locale));
-      }
+      await registry.load().catch(notices.report);
     },
+
+    adoptSettings: ({ settingsJson }: PendingImport) =>
+      settings.update(readPortableSettings(settingsJson, locale)),
 
     /** Removes our copy of the file. */
     discard: (pending: PendingImport) => files.remove(pending.uri),

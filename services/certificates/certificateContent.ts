@@ -1,4 +1,5 @@
-import type { OpenCampaign } from "@/domain/records/campaign";
+import { SECOND_MS } from "@/constants/time";
+import { type OpenCampaign, periodOf } from "@/domain/records/campaign";
 import type { CertificateContent, CertificateResult } from "@/domain/records/certificate";
 import type { Letterhead } from "@/domain/records/document";
 import { REFRIGERANTS, tonnesOfCo2Equivalent } from "@/domain/refrigerants/refrigerant";
@@ -11,9 +12,11 @@ import {
   instrumentFacts,
   type MaybeFact,
   operatorFacts,
+  refrigerantOf,
   statisticsTable,
 } from "../documents/campaignFacts";
 import { checkSummary } from "../documents/checkSummary";
+import { duration } from "../wording/dates";
 import { dotted, type Format } from "../wording/format";
 
 export interface RefrigerantMovement {
@@ -31,18 +34,16 @@ interface CertificateFacts
   included: OpenCampaign[];
 }
 
-/** The charge is the equipment's, so its refrigerant is too. A campaign that used another says so. */
 export function refrigerantFacts(format: Format, campaign: OpenCampaign): MaybeFact[] {
   const { t } = format;
-  const name = campaign.equipment?.refrigerant ?? campaign.refrigerant;
+  const { name, facts } = refrigerantOf(format, campaign);
   const chargeKg = campaign.equipment?.chargeKg ?? null;
   const tonnes = name && chargeKg !== null ? tonnesOfCo2Equivalent(name, chargeKg) : null;
   return [
-    [t("refrigerant.title"), name],
+    ...facts,
     [t("certificates.safetyClass"), name && REFRIGERANTS[name].safetyClass],
     [t("directory.charge"), chargeKg !== null && format.settingWithUnit("mass", chargeKg)],
     [t("certificates.co2Equivalent"), tonnes !== null && `${format.number(tonnes, 2)} t`],
-    [t("certificates.calculatedFor"), campaign.refrigerant !== name && campaign.refrigerant],
   ];
 }
 
@@ -53,6 +54,17 @@ function movementFacts(format: Format, { addedKg, recoveredKg }: RefrigerantMove
     [format.t("certificates.added"), mass(addedKg)],
     [format.t("certificates.recovered"), mass(recoveredKg)],
   ];
+}
+
+function measurementsTitle({ t, dateTime }: Format, campaign: OpenCampaign): string {
+  const { from, to } = periodOf(campaign);
+  const interruption = campaign.status === "interrupted" && t("campaigns.statuses.interrupted");
+  return dotted(
+    t("certificates.measurements"),
+    dateTime(from),
+    duration((to - from) / SECOND_MS),
+    interruption,
+  );
 }
 
 export function certificateContent(format: Format, facts: CertificateFacts): CertificateContent {
@@ -79,7 +91,7 @@ export function certificateContent(format: Format, facts: CertificateFacts): Cer
     checks: campaigns.flatMap(({ check, startedAt }) =>
       check ? [checkSummary(format, check, startedAt)] : [],
     ),
-    measurementsTitle: dotted(t("certificates.measurements"), format.dateTime(campaign.startedAt)),
+    measurementsTitle: measurementsTitle(format, campaign),
     measurements: statisticsTable(format, campaign),
     instruments: {
       label: t("campaigns.instruments"),

@@ -20,9 +20,10 @@ export function createDirectory({ database, ports }: Core, recorder: Recorder) {
 
   async function removeCustomer(handle: Handle, id: string, campaigns: "keep" | "delete") {
     if (campaigns === "delete") {
-      const runningId = recorder.store.getState().recording?.campaign.id;
+      const { recording, ending } = recorder.store.getState();
       const ids = await customers.campaignIdsOfCustomer(handle, id);
-      if (runningId && ids.includes(runningId)) throw new Problem("campaignRunning");
+      if (recording && ids.includes(recording.campaign.id)) throw new Problem("campaignRunning");
+      if (ending && ids.includes(ending.campaignId)) recorder.dismissEnding();
       await customers.deleteCampaignsOfCustomer(handle, id);
     }
     await customers.deleteCustomer(handle, id);

@@ -35,6 +35,16 @@ export function equipmentFacts({ t }: Format, { equipment }: OpenCampaign): Mayb
   ];
 }
 
+/** The equipment's own. A campaign that was calculated for another says so. */
+export function refrigerantOf({ t }: Format, campaign: OpenCampaign) {
+  const name = campaign.equipment?.refrigerant ?? campaign.refrigerant;
+  const facts: MaybeFact[] = [
+    [t("refrigerant.title"), name],
+    [t("certificates.calculatedFor"), campaign.refrigerant !== name && campaign.refrigerant],
+  ];
+  return { name, facts };
+}
+
 export function operatorFacts({ t }: Format, { operator }: OpenCampaign): MaybeFact[] {
   return [
     [t("job.operator"), operator?.name],

@@ -17,8 +17,9 @@ function tightnessStatement(format: Format, { outcome }: TightnessCheck): string
   return t(`checks.tightness.${outcome.verdict}`, {
     pressure: format.valueWithUnit("pressure", start.gaugeBar),
     duration: duration(heldSeconds),
-    loss: format.valueWithUnit("pressure", lossBar),
-    tolerance: format.valueWithUnit("pressure", toleranceBar),
+    // With a decimal more than usual, or a loss just over its tolerance would print as equal to it.
+    loss: settingWithUnit("pressure", lossBar),
+    tolerance: settingWithUnit("pressure", toleranceBar),
   });
 }
 

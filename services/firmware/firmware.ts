@@ -1,4 +1,4 @@
-import { compareVersions } from "@/domain/firmware/version";
+import { orderOfVersions } from "@/domain/firmware/version";
 import { MAX_FIRMWARE_BYTES } from "@/domain/limits";
 import { Problem, type ProblemCode, problemCodeOf } from "@/domain/problem";
 import type { FirmwareRelease } from "@/ports/firmwareFeed";
@@ -89,7 +89,7 @@ export function createFirmware(
     onProgress({ step: "restarting" });
     await installAndReconnect(connections, id);
     const running = registry.store.getState()[id]?.firmware ?? "";
-    if (compareVersions(running, wanted.version) !== 0) throw new Problem("versionUnchanged");
+    if (orderOfVersions(running, wanted.version) !== 0) throw new Problem("versionUnchanged");
     return "updated";
   }
 

@@ -18,13 +18,22 @@ interface NumberSpec extends Range {
   unit: string;
 }
 
+/**
+ * Up to what size "1,250" may have meant thousands. Two things speak for a decimal: the mark is
+ * the keypad's own, and thousandths are usual in this field, as in a charge of 1.275 kg.
+ */
+function largestDoubtful({ keypadMark }: Format, typed: string, spec: NumberSpec): number {
+  const isOwnMark = typed.includes(keypadMark);
+  const takesThousandths = spec.decimals >= 3;
+  if (isOwnMark && takesThousandths) return 0;
+  return isOwnMark || takesThousandths ? Math.max(-spec.min, spec.max) : Infinity;
+}
+
 /** A text is a problem in the user's words. */
 function readNumber(format: Format, typed: string, spec: NumberSpec): number | null | string {
   const { t, shortNumber } = format;
-  const { min, max, decimals, unit } = spec;
-  // Where thousandths are usual, as in a charge of 1.275 kg, the user's own mark is no riddle.
-  const isPlainDecimal = decimals >= 3 && typed.includes(format.decimalMark);
-  const parsed = parseTypedNumber(typed, isPlainDecimal ? 0 : Math.max(-min, max));
+  const { min, max, unit } = spec;
+  const parsed = parseTypedNumber(typed, largestDoubtful(format, typed, spec));
 
   if (parsed.kind === "empty") return null;
   if (parsed.kind === "notANumber") return t("forms.notANumber");

@@ -6,7 +6,7 @@ import type { Connections } from "./connections";
 import type { Live } from "../live/live";
 
 /** Further from zero than this, the port is under pressure or vacuum, not merely drifting. */
-export const MOST_ZERO_OFFSET_BAR = 0.5;
+const MOST_ZERO_OFFSET_BAR = 0.5;
 
 export function createZeroing(connections: Connections, live: Live) {
   return {

@@ -13,6 +13,7 @@ import {
   instrumentFacts,
   operatorFacts,
   periodFacts,
+  refrigerantOf,
   statisticsTable,
 } from "../documents/campaignFacts";
 import { checkSummary } from "../documents/checkSummary";
@@ -57,14 +58,14 @@ export function reportHtml(
   evidence: Evidence,
 ): string {
   const { t } = format;
-  const { check, startedAt, series, refrigerant } = campaign;
+  const { check, startedAt, series } = campaign;
   const title = t("documents.reportTitle");
   const letterhead = { companyName, logoText, title, subtitle: format.dateTime(startedAt) };
   const groups = groupsOf([
     [t("job.customer"), customerFacts(format, campaign)],
     [
       t("job.equipment"),
-      [...equipmentFacts(format, campaign), [t("refrigerant.title"), refrigerant]],
+      [...equipmentFacts(format, campaign), ...refrigerantOf(format, campaign).facts],
     ],
     [
       t("documents.campaign"),

@@ -25,6 +25,7 @@ function settingsSchema(locale: DeviceLocale) {
     z.number().positive().catch(DEFAULT_CRITERIA[name]);
 
   return z.object({
+    // Stored so that a later format can tell this one apart.
     formatVersion: z.literal(1).catch(1),
     companyName: z.string().catch(""),
     logoText: z.string().catch(""),

@@ -7,7 +7,7 @@ import { createTaskQueue } from "@/utils/taskQueue";
 import { readSettings, type Settings } from "./settings";
 import { createFormat, type FormatChoices } from "../wording/format";
 
-export const SETTINGS_KEY = "sightglass.settings";
+const SETTINGS_KEY = "sightglass.settings";
 
 function formatChoices(settings: Settings): FormatChoices {
   const { language, unitSystem, pressureUnit, vacuumUnit } = settings;

@@ -15,10 +15,10 @@ export const NO_VALUE = "—";
 
 const LETTER_REGIONS = "US CA MX BZ CL CO CR DO GT NI PA PH PR SV VE".split(" ");
 
-/** The phone knows best for its own language: Mexico writes a point, Spain a comma. */
-function decimalMarkFor(language: Language, locale: DeviceLocale): string {
-  if (locale.languageCodes[0] === language && locale.decimalSeparator)
-    return locale.decimalSeparator;
+/** Spanish has a point in Mexico and a comma in Spain, so there the phone's region decides too. */
+function decimalMarkFor(language: Language, { languageCodes, decimalSeparator }: DeviceLocale) {
+  const followsPhone = language === languageCodes[0] || language === "es";
+  if (followsPhone && decimalSeparator) return decimalSeparator;
   return language === "en" ? "." : ",";
 }
 
@@ -63,7 +63,8 @@ export function createFormat({ language, ...unitChoice }: FormatChoices, locale:
     t,
     language,
     paper,
-    decimalMark,
+    /** The decimal mark on the phone's own keypad. */
+    keypadMark: locale.decimalSeparator ?? decimalMark,
     units,
     number,
     shortNumber,

@@ -41,9 +41,9 @@ export function graphLineOf(format: Format, series: Series, all: Series[]): Grap
   };
 }
 
-/** Which probe it is, as its label reads: "SG-T1 · 240391". */
+/** Which sensor it is: "T · SG-T1 240391". */
 export function sourceText({ source }: Series): string {
-  return dotted(source?.model, source?.serial);
+  return source ? dotted(source.label, `${source.model} ${source.serial}`) : "";
 }
 
 export function instrumentName(

@@ -20,7 +20,7 @@ interface Props {
   onPress: () => void;
 }
 
-export function RecordCard({ icon, title, lines, badge, onPress }: Props) {
+export function LinkCard({ icon, title, lines, badge, onPress }: Props) {
   const styles = useThemed();
   const detail = lines.filter(Boolean).join("\n");
   return (

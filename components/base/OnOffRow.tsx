@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** The whole row is the switch, which a gloved hand can hit. */
-export function ToggleRow({ title, detail, isOn, onChange }: Props) {
+export function OnOffRow({ title, detail, isOn, onChange }: Props) {
   const styles = useThemed();
   return (
     <Touchable role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)} style={styles.row}>

@@ -12,7 +12,7 @@ interface Props {
   isBare?: boolean;
 }
 
-export function RoundButton({ icon, label, onPress, isBare }: Props) {
+export function DiscButton({ icon, label, onPress, isBare }: Props) {
   const styles = useThemed();
   return (
     <Touchable aria-label={label} onPress={onPress} style={[styles.button, !isBare && styles.disc]}>

@@ -3,12 +3,12 @@ import { useNavigation } from "@react-navigation/native";
 import type { Equipment } from "@/domain/records/directory";
 import { dotted } from "@/services/wording/format";
 
-import { RecordCard } from "../base/RecordCard";
+import { LinkCard } from "../base/LinkCard";
 
-export function EquipmentCard({ unit, owner }: { unit: Equipment; owner?: string }) {
+export function UnitCard({ unit, owner }: { unit: Equipment; owner?: string }) {
   const navigation = useNavigation();
   return (
-    <RecordCard
+    <LinkCard
       icon="hvac"
       title={unit.label}
       lines={[owner, dotted(unit.type, unit.refrigerant)]}
