@@ -168,6 +168,24 @@ describe("an export", () => {
     );
   });
 
+  it("never overwrites a file that was just shared", async () => {
+    const phone = await recordWithGap();
+
+    await phone.as("csv");
+    await phone.as("csv");
+
+    expect(phone.ports.files.namesIn("exports")).toHaveLength(2);
+  });
+
+  it("as a report tells the equipment's refrigerant from the one calculated for", async () => {
+    const phone = await startPhone();
+    const { id } = await addCampaign(phone, await addJob(phone, { refrigerant: "R-32" }));
+
+    expect(await exported(phone, id, "pdf")).toContain(
+      "<dt>Refrigerant</dt><dd>R-32</dd><dt>Calculated for</dt><dd>R-410A</dd>",
+    );
+  });
+
   it("as a report keeps markup in a name as text", async () => {
     const phone = await startPhone();
     const { id } = await addCampaign(phone, await addJob(phone, AWKWARD));

@@ -33,6 +33,12 @@ describe("a value", () => {
 });
 
 describe("a time", () => {
+  it("on an axis names each new day", () => {
+    const ticks = ["2027-01-07T12:00+01:00", "2027-01-08T00:00+01:00"].map(Date.parse);
+
+    expect(english.timeLabels(ticks)).toEqual(["12:00", "8 Jan"]);
+  });
+
   it.each([
     ["7 Jan 2027, 09:10", english],
     ["Jan 7, 2027, 9:10 AM", american],

@@ -10,7 +10,8 @@ import { blockMsOf, blockStartOf } from "./recording";
 /** A campaign's thinned lines, by series number. */
 export type Traces = Record<number, Pick<GraphLine, "spans" | "alarms">>;
 
-const MOST_SPANS = 300;
+/** On a phone, each is then narrower than the line that draws it. */
+const MOST_SPANS = 200;
 /** A range of fewer blocks would look coarse, and is short enough to read sample by sample. */
 const LEAST_BLOCKS = 100;
 

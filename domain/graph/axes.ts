@@ -63,8 +63,14 @@ const TIME_LABEL_WIDTH = 72;
 /** Round local times, no more of them than fit side by side. */
 export function timeTicks({ from, to }: TimeRange, width: number): number[] {
   const room = Math.max(2, Math.floor(width / TIME_LABEL_WIDTH));
-  const ticks = scaleTime().domain([from, to]).ticks(room).map(Number);
-  const wholeSeconds = ticks.filter((at) => at % 1000 === 0);
-  const stride = Math.ceil(wholeSeconds.length / room);
-  return wholeSeconds.filter((_, index) => index % stride === 0);
+  const scale = scaleTime().domain([from, to]);
+  // The scale takes its count only as a hint, and may give twice as many.
+  for (let hint = room; hint > 0; hint--) {
+    const ticks = scale
+      .ticks(hint)
+      .map(Number)
+      .filter((at) => at % 1000 === 0);
+    if (ticks.length <= room) return ticks;
+  }
+  return [from];
 }

@@ -9,7 +9,7 @@ import { seriesLabel } from "../wording/labels";
 
 export type MaybeFact = [label: string, value: string | null | undefined | false];
 
-/** Leaves out what was never filled in. */
+/** Leaves out what is not filled in. */
 export function factsOf(candidates: MaybeFact[]): Fact[] {
   return candidates.flatMap(([label, value]) => (value ? [{ label, value }] : []));
 }

@@ -60,15 +60,23 @@ export function createReports({ ports, database, settings }: Core) {
     return writePages(uri, table, text, task);
   }
 
+  /** Another campaign of that unit and day may have a file that its receiver has not read yet. */
+  function unusedUri({ customer, equipment, check, startedAt }: OpenCampaign, type: ExportType) {
+    const kind = check
+      ? settings.formatStore.getState().t(`checks.kinds.${check.kind}`)
+      : undefined;
+    const first = fileName([customer?.name, equipment?.label, kind], startedAt, type);
+    const taken = files.namesIn("exports");
+    let name = first;
+    for (let copy = 2; taken.includes(name); copy++) name = first.replace(".", `-${copy}.`);
+    return files.uriOf("exports", name);
+  }
+
   return {
     /** A cancelled or failed export leaves no file. */
     async exportAndShare(campaignId: string, type: ExportType, task: LongTask): Promise<void> {
       const campaign = await database.read((handle) => openCampaign(handle, campaignId));
-      const { customer, equipment, startedAt } = campaign;
-      const uri = files.uriOf(
-        "exports",
-        fileName([customer?.name, equipment?.label], startedAt, type),
-      );
+      const uri = unusedUri(campaign, type);
       try {
         await write(uri, campaign, type, task);
       } catch (error) {

@@ -5,8 +5,9 @@ import { enGB } from "date-fns/locale/en-GB";
 import { enUS } from "date-fns/locale/en-US";
 import { es } from "date-fns/locale/es";
 import { fr } from "date-fns/locale/fr";
+import { startOfDay } from "date-fns/startOfDay";
 
-import { DAY_MS, MINUTE_MS } from "@/constants/time";
+import { MINUTE_MS } from "@/constants/time";
 import type { Language } from "@/locales/languages";
 
 const DATE_STYLES: Record<Language | "american", { locale: Locale; date: string; day: string }> = {
@@ -28,12 +29,11 @@ export function createDateFormat(language: Language, regionCode: string | null) 
     /** To the second. */
     moment: pattern(`${style.day}, pp`),
 
-    /** Labels for a time axis, no more exact than its ticks need. */
+    /** Labels for a time axis, no more exact than its ticks need. Midnight shows its day. */
     timeLabels: (ticks: number[]): string[] => {
-      const [first = 0, second = first] = ticks;
-      // A day on which the clocks change is an hour short.
-      if (second - first > 0.9 * DAY_MS) return ticks.map(pattern(style.day));
-      return ticks.map(pattern(ticks.some((at) => at % MINUTE_MS !== 0) ? "pp" : "p"));
+      const time = pattern(ticks.some((at) => at % MINUTE_MS !== 0) ? "pp" : "p");
+      const day = pattern(style.day);
+      return ticks.map((at) => (at === startOfDay(at).getTime() ? day(at) : time(at)));
     },
   };
 }
