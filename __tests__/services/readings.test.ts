@@ -159,6 +159,16 @@ describe("an alarm", () => {
     expect(observed.vibrations).toBe(vibrations);
   });
 
+  it("vibrates anew for an instrument that is connected again", async () => {
+    const { feed, connect, connections, channel, observed } = await watchLowSide();
+    await feed(11);
+
+    connections.disconnect(channel(BASIC_MANIFOLD).instrumentId);
+    await Promise.all([connect(BASIC_MANIFOLD), feed(11, 2)]);
+
+    expect(observed.vibrations).toBe(2);
+  });
+
   it("vibrates once for one crossing after five reconnects", async () => {
     const { feed, probe, observed } = await watchLowSide();
     for (let drops = 0; drops < 5; drops++) {

@@ -16,6 +16,10 @@ const PAYLOAD_BYTES = { least: 20, most: 512 };
 
 const timedOut = () => new BleFailure("timedOut");
 
+function rethrow(error: unknown): never {
+  throw toBleFailure(error);
+}
+
 /** Rejecting only means that the link was gone already, which is what we want. */
 async function cancel(manager: BleManager, bleId: string): Promise<void> {
   const cancelling = manager.cancelDeviceConnection(bleId);
@@ -81,16 +85,20 @@ export async function openConnection(
   return {
     maxPayloadBytes: clamp(mtu - ATT_HEADER_BYTES, PAYLOAD_BYTES.least, PAYLOAD_BYTES.most),
     disconnect,
-    readRssi: async () => (await manager.readRSSIForDevice(bleId)).rssi,
+    readRssi: async () => (await manager.readRSSIForDevice(bleId).catch(rethrow)).rssi,
 
     async read({ serviceUuid, uuid }) {
-      const { value } = await manager.readCharacteristicForDevice(bleId, serviceUuid, uuid);
+      const { value } = await manager
+        .readCharacteristicForDevice(bleId, serviceUuid, uuid)
+        .catch(rethrow);
       return toByteArray(value ?? "");
     },
 
     async write({ serviceUuid, uuid }, bytes) {
       const value = fromByteArray(bytes);
-      await manager.writeCharacteristicWithResponseForDevice(bleId, serviceUuid, uuid, value);
+      await manager
+        .writeCharacteristicWithResponseForDevice(bleId, serviceUuid, uuid, value)
+        .catch(rethrow);
     },
 
     subscribe({ serviceUuid, uuid }, listener) {

@@ -1,8 +1,8 @@
 import { ActionButton } from "@/components/base/ActionButton";
 import { DeleteButton } from "@/components/base/DeleteButton";
+import { DiscButton } from "@/components/base/DiscButton";
 import { FactList } from "@/components/base/FactList";
 import { GroupHeading } from "@/components/base/GroupHeading";
-import { DiscButton } from "@/components/base/DiscButton";
 import { UnitCard } from "@/components/directory/UnitCard";
 import { DetailScreen } from "@/components/layout/DetailScreen";
 import { PendingScreen } from "@/components/layout/PendingScreen";

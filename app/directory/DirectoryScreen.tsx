@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { ActionButton } from "@/components/base/ActionButton";
-import { NothingHere } from "@/components/base/NothingHere";
 import { LinkCard } from "@/components/base/LinkCard";
+import { NothingHere } from "@/components/base/NothingHere";
 import { SegmentBar } from "@/components/base/SegmentBar";
 import { StateBadge } from "@/components/base/StateBadge";
 import { UnitCard } from "@/components/directory/UnitCard";

@@ -2,8 +2,8 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { Controller, useForm } from "react-hook-form";
 
 import { DeleteButton } from "@/components/base/DeleteButton";
-import { RowGroup } from "@/components/base/RowGroup";
 import { OnOffRow } from "@/components/base/OnOffRow";
+import { RowGroup } from "@/components/base/RowGroup";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextEntry } from "@/components/forms/TextEntry";
 import { PendingScreen } from "@/components/layout/PendingScreen";

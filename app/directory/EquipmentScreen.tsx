@@ -1,8 +1,8 @@
 import { Aside } from "@/components/base/Aside";
 import { DeleteButton } from "@/components/base/DeleteButton";
+import { DiscButton } from "@/components/base/DiscButton";
 import { FactList } from "@/components/base/FactList";
 import { PagedSection } from "@/components/base/PagedSection";
-import { DiscButton } from "@/components/base/DiscButton";
 import { CampaignCard } from "@/components/campaigns/CampaignCard";
 import { CertificatesOf } from "@/components/certificates/CertificatesOf";
 import { DetailScreen } from "@/components/layout/DetailScreen";

@@ -2,8 +2,8 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { Controller, useForm } from "react-hook-form";
 
 import { Aside } from "@/components/base/Aside";
-import { Surface } from "@/components/base/Surface";
 import { OnOffRow } from "@/components/base/OnOffRow";
+import { Surface } from "@/components/base/Surface";
 import { FieldPair } from "@/components/forms/FieldPair";
 import { QuantityEntry } from "@/components/forms/QuantityEntry";
 import { InstrumentForm } from "@/components/instruments/InstrumentForm";

@@ -1,9 +1,9 @@
 import { ActivityIndicator, RefreshControl } from "react-native";
 
 import { Aside } from "@/components/base/Aside";
+import { DiscButton } from "@/components/base/DiscButton";
 import { GroupHeading } from "@/components/base/GroupHeading";
 import { NothingHere } from "@/components/base/NothingHere";
-import { DiscButton } from "@/components/base/DiscButton";
 import { Row } from "@/components/base/Row";
 import { BluetoothBanner } from "@/components/instruments/BluetoothBanner";
 import { InstrumentCard } from "@/components/instruments/InstrumentCard";

@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { ActionButton } from "@/components/base/ActionButton";
-import { NothingHere } from "@/components/base/NothingHere";
 import { DiscButton } from "@/components/base/DiscButton";
+import { NothingHere } from "@/components/base/NothingHere";
 import { ChecksSheet } from "@/components/checks/ChecksSheet";
 import { LiveGraph } from "@/components/graph/LiveGraph";
 import { TabScreen } from "@/components/layout/TabScreen";

@@ -6,9 +6,9 @@ import { useFormat } from "@/contexts/FormatContext";
 import { usePalette } from "@/contexts/PaletteContext";
 
 import { ChoiceTag } from "./ChoiceTag";
+import { DiscButton } from "./DiscButton";
 import type { IconName } from "./Icon";
 import { IconDisc } from "./IconDisc";
-import { DiscButton } from "./DiscButton";
 import { Row } from "./Row";
 import { Titled } from "./Titled";
 

@@ -11,8 +11,8 @@ import { campaignGraph } from "@/services/campaigns/campaignGraph";
 import { duration } from "@/services/wording/dates";
 
 import { AppText } from "../base/AppText";
-import { Pending } from "../base/Pending";
 import { DiscButton } from "../base/DiscButton";
+import { Pending } from "../base/Pending";
 import { Row } from "../base/Row";
 import { Graph } from "../graph/Graph";
 

@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACE } from "@/constants/design";
 
+import { ErrorText } from "./ErrorText";
 import { AppText } from "../base/AppText";
 import { Aside } from "../base/Aside";
-import { ErrorText } from "./ErrorText";
 
 export interface FieldWords {
   label: string;

@@ -1,8 +1,8 @@
 import { useFormat } from "@/contexts/FormatContext";
 
 import { InputBox } from "./InputBox";
-import { Icon } from "../base/Icon";
 import { DiscButton } from "../base/DiscButton";
+import { Icon } from "../base/Icon";
 
 interface Props {
   label: string;

@@ -5,8 +5,8 @@ import type { Parameter } from "@/domain/instruments/parameter";
 import { parameterField } from "@/services/forms/instrumentForms";
 import { parameterName } from "@/services/wording/parameters";
 
-import { RowGroup } from "../base/RowGroup";
 import { OnOffRow } from "../base/OnOffRow";
+import { RowGroup } from "../base/RowGroup";
 import { NumberEntry } from "../forms/NumberEntry";
 import { Picker } from "../forms/Picker";
 

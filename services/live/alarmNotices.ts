@@ -1,7 +1,7 @@
 import type { Core } from "../core";
+import type { Live } from "./live";
 import { dotted } from "../wording/format";
 import { seriesName } from "../wording/labels";
-import type { Live } from "./live";
 
 /** Says what a vibration was for, since the tile may be on another screen. */
 export function announceAlarms({ settings, notices }: Core, live: Live): void {

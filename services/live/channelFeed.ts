@@ -18,7 +18,7 @@ export interface TileState {
 export function createChannelFeed() {
   const history = emptyHistory();
   const decay = createDecayMeter();
-  const isNewCrossing = createCrossingDetector();
+  let isNewCrossing = createCrossingDetector();
   let latest = { reading: EXPIRED, alarmBit: false, expiresAt: -Infinity };
 
   function readingAt(at: number): Reading {
@@ -69,6 +69,10 @@ export function createChannelFeed() {
     alarmAt,
     tileAt,
     decayPerMinute: decay.micronsPerMinute,
+    /** For a channel that has left Live: an alarm that it comes back with is news again. */
+    forgetAlarm(): void {
+      isNewCrossing = createCrossingDetector();
+    },
     expire(): void {
       latest.expiresAt = -Infinity;
     },

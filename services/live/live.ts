@@ -12,7 +12,7 @@ import type { Core } from "../core";
 import { createBoard, type Display } from "./board";
 import type { ConditionsService } from "./conditions";
 import type { Connections } from "../instruments/connections";
-import { channelsOnLive } from "../instruments/connectionState";
+import { channelsOnLive, isOnLive } from "../instruments/connectionState";
 import type { Registry } from "../instruments/registry";
 
 export interface LiveState extends Display {
@@ -57,7 +57,9 @@ export function createLive(
     const state = connections.store.getState();
     const known = registry.store.getState();
     for (const { id, instrumentId } of channels) {
-      if (state.connections[instrumentId]?.status !== "connected") board.feedOf(id).expire();
+      const connection = state.connections[instrumentId];
+      if (connection?.status !== "connected") board.feedOf(id).expire();
+      if (!isOnLive(connection)) board.feedOf(id).forgetAlarm();
     }
     channels = channelsOnLive(state, known).flatMap((channel) => {
       const instrument = known[channel.instrumentId];

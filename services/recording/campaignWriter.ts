@@ -38,8 +38,8 @@ export function createCampaignWriter(
         await database.writeQuietly(write.run);
         waiting.shift();
         sampleCount += write.samples;
+        onProgress({ sampleCount, saveProblem: null });
       }
-      onProgress({ sampleCount, saveProblem: null });
     } catch (error) {
       onProgress({ sampleCount, saveProblem: problemCodeOf(error) });
     }

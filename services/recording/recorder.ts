@@ -33,7 +33,7 @@ export interface Recording extends WriteProgress {
   isEveryChannelLost: boolean;
 }
 
-export interface RecorderState {
+export interface RecorderStatus {
   recording: Recording | null;
   /** How the last recording ended, until the user has seen it. */
   ending: { campaignId: string; reason: EndReason | "appClosed" } | null;
@@ -50,7 +50,7 @@ const INTERRUPTIONS: EndReason[] = ["allChannelsLost", "writeFailed"];
 /** Records one campaign at a time, outside React, writing as it goes. */
 export function createRecorder(core: Core, { live, connections, conditions }: RecorderNeeds) {
   const { ports, clock, database, settings, notices } = core;
-  const store = createStore<RecorderState>(() => ({ recording: null, ending: null }));
+  const store = createStore<RecorderStatus>(() => ({ recording: null, ending: null }));
   let isBusy = false;
   let sampler: { stop: () => void } | null = null;
   let closing = Promise.resolve();
@@ -80,6 +80,7 @@ export function createRecorder(core: Core, { live, connections, conditions }: Re
   function openCampaign({ job, intervalSeconds, guide }: RecordingPlan) {
     const { refrigerant, atmosphereBar } = conditions.store.getState();
     return database.write(async (handle) => {
+      await interruptOpenCampaigns(handle);
       // Read inside the queue: the database may have been busy since the tap.
       const [startedAt, origin] = [Date.now(), clock.now()];
       const campaign = await insertCampaign(handle, {
@@ -104,7 +105,7 @@ export function createRecorder(core: Core, { live, connections, conditions }: Re
   ) {
     await writer.flush();
     const reason = writer.waitingCount() > 0 ? "writeFailed" : why;
-    // If even this fails, the next launch finds the campaign open and closes it.
+    // If even this fails, the next launch or recording finds the campaign open and closes it.
     await database
       .write(async (handle) => {
         if (INTERRUPTIONS.includes(reason)) await interruptOpenCampaigns(handle);
