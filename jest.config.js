@@ -28,6 +28,16 @@ const common = {
   ],
 };
 
+function nodeProject(displayName, pattern) {
+  return {
+    ...common,
+    displayName,
+    testMatch: [pattern],
+    transform: { ...common.transform, "\\.[jt]s$": "babel-jest" },
+    setupFilesAfterEnv: ["<rootDir>/__tests__/support/setup.ts"],
+  };
+}
+
 /** Tests that render the app, as one platform sees it. */
 function phoneProject(platform, testMatch) {
   return {
@@ -53,12 +63,12 @@ module.exports = {
   workerIdleMemoryLimit: "1500MB",
   projects: [
     {
-      ...common,
-      displayName: "logic",
-      transform: { ...common.transform, "\\.[jt]s$": "babel-jest" },
-      testMatch: ["<rootDir>/__tests__/**/*.test.ts"],
-      testPathIgnorePatterns: ["<rootDir>/__tests__/adapters/"],
-      setupFilesAfterEnv: ["<rootDir>/__tests__/support/setup.ts"],
+      ...nodeProject("logic", "<rootDir>/__tests__/**/*.test.ts"),
+      testPathIgnorePatterns: ["<rootDir>/__tests__/(adapters|server)/"],
+    },
+    {
+      ...nodeProject("server", "<rootDir>/__tests__/server/*.test.ts"),
+      globalSetup: "<rootDir>/__tests__/server/requirePostgres.ts",
     },
     phoneProject("ios", [
       "<rootDir>/__tests__/**/*.test.tsx",

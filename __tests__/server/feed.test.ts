@@ -5,8 +5,9 @@ import { LOW_SIDE_PROBE } from "@/dev/simulator/blueprints";
 import { firmwareImage } from "@/dev/simulator/firmwareImage";
 import { instrumentIdOf } from "@/domain/instruments/instrument";
 
+import { runScript, startFeed } from "./feedProcess";
+import { administer } from "./postgres";
 import { startPhone, unwatched } from "../support/phone";
-import { administer, runScript, startFeed } from "./postgres";
 
 const sha256 = (bytes) => createHash("sha256").update(bytes).digest("hex");
 
