@@ -13,8 +13,8 @@ export interface SampleColumn {
 
 export interface SampleRow {
   at: number;
-  /** One for each column, with a decimal point. A gap is an empty text. */
-  cells: string[];
+  /** One for each column, between commas, with a decimal point. A gap is empty. */
+  cells: string;
 }
 
 /** SQLite converts and prints the numbers: it does so off the screen's thread, and far faster. */
@@ -36,16 +36,14 @@ export async function readSampleRows(
     FROM samples WHERE campaign_key = ${campaign.key} AND at BETWEEN ${from} AND ${to}
     GROUP BY at ORDER BY at`);
 
-  // Most rows hold the same series as the row before, and so share its places.
-  let placesOf = "";
-  let places: number[] = [];
+  const everyColumn = columns.map(({ seriesNumber }) => String(seriesNumber));
+  const completeRow = everyColumn.join(",");
   return rows.map(([at, seriesNumbers, texts]) => {
-    if (seriesNumbers !== placesOf) {
-      const present = seriesNumbers.split(",").map(Number);
-      places = columns.map(({ seriesNumber }) => present.indexOf(seriesNumber));
-      placesOf = seriesNumbers;
-    }
-    const values = texts.split(",");
-    return { at, cells: places.map((place) => values[place] ?? "") };
+    if (seriesNumbers === completeRow) return { at, cells: texts };
+    const [present, values] = [seriesNumbers.split(","), texts.split(",")];
+    return {
+      at,
+      cells: everyColumn.map((number) => values[present.indexOf(number)] ?? "").join(","),
+    };
   });
 }

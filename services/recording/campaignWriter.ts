@@ -1,7 +1,7 @@
 import type { Database, Handle } from "@/database/database";
 import { insertCrossing, insertSlot, saveCheck, saveSeries } from "@/database/queries/recording";
 import type { Check } from "@/domain/checks/check";
-import type { Series, SeriesValue } from "@/domain/measurement/series";
+import { inDisplayOrder, type Series, type SeriesValue } from "@/domain/measurement/series";
 import type { AlarmCrossing } from "@/domain/measurement/threshold";
 import { type ProblemCode, problemCodeOf } from "@/domain/problem";
 import type { Campaign } from "@/domain/records/campaign";
@@ -67,6 +67,8 @@ export function createCampaignWriter(
   return {
     addSlot(at: number, values: SeriesValue[], check: Check | undefined): void {
       if (values.length === 0 && !check) return;
+      // Numbered in the order of an export's columns, whose rows then need no rearranging.
+      inDisplayOrder(values.map(({ series }) => series)).forEach(numberOf);
       const numbered = values.map(({ series, value }): [number, number] => [
         numberOf(series),
         value,

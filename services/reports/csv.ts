@@ -27,10 +27,8 @@ export function csvFormat(
   return {
     head: BYTE_ORDER_MARK + header + LINE_END,
     rows(rows) {
-      const lines = rows.map(
-        ({ time, cells }) => time + separator + cells.join(separator) + LINE_END,
-      );
-      return decimalComma ? lines.join("").replaceAll(".", ",") : lines.join("");
+      const text = rows.map(({ time, cells }) => `${time},${cells}${LINE_END}`).join("");
+      return decimalComma ? text.replaceAll(",", ";").replaceAll(".", ",") : text;
     },
     foot: "",
   };

@@ -2,7 +2,7 @@ import { formatISO } from "date-fns/formatISO";
 
 import { MINUTE_MS, SECOND_MS } from "@/constants/time";
 import type { Database } from "@/database/database";
-import { readSampleRows, type SampleColumn } from "@/database/queries/sampleRows";
+import { readSampleRows, type SampleColumn, type SampleRow } from "@/database/queries/sampleRows";
 import { type OpenCampaign, periodOf, type RecordedSeries } from "@/domain/records/campaign";
 
 import type { Format } from "../wording/format";
@@ -13,10 +13,9 @@ export interface ExportColumn extends SampleColumn {
   label: string;
 }
 
-export interface ExportRow {
+export interface ExportRow extends Pick<SampleRow, "cells"> {
   /** ISO 8601, with the phone's offset at that time. */
   time: string;
-  cells: string[];
 }
 
 /** How one file format writes the table. */

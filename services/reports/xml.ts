@@ -71,7 +71,9 @@ export function xmlFormat(columns: ExportColumn[], campaign: OpenCampaign): Text
   // Samples hold only times and numbers, so they need none of the builder's slow escaping.
   const valueTags = columns.map(({ seriesNumber }) => `<value series="${seriesNumber}">`);
   function sampleElement({ time, cells }: ExportRow): string {
-    const values = cells.map((cell, column) => cell && `${valueTags[column]}${cell}</value>`);
+    const values = cells
+      .split(",")
+      .map((cell, column) => cell && `${valueTags[column]}${cell}</value>`);
     return `  <sample time="${time}">${values.join("")}</sample>\n`;
   }
 
