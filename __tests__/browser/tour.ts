@@ -170,7 +170,7 @@ async function directoryScreens({ t, tab, press, choose, back }, look) {
   await back();
 }
 
-async function settingsScreens({ t, tab, press, back, download, upload }, look) {
+async function settingsScreens({ t, tab, press, back, sees, download, upload }, look) {
   await tab("settings");
   await look("settings");
   for (const row of ["settings.letterhead", "settings.altitude", "about.title"]) {
@@ -180,8 +180,12 @@ async function settingsScreens({ t, tab, press, back, download, upload }, look) 
   }
   await press(t("backup.title"));
   await look("backup");
-  await upload(t("backup.import"), await download(t("backup.export")));
+  const file = await download(t("backup.export"));
+  await press(t("common.yes"));
+  await upload(t("backup.import"), file);
   await look("import");
+  await press(t("backup.confirm"));
+  await sees(t("backup.imported"));
 }
 
 export const TOUR = [
