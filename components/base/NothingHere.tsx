@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { SPACE } from "@/constants/design";
 
@@ -28,12 +28,17 @@ export function NothingHere({ icon, title, text, action }: Props) {
           {text}
         </AppText>
       ) : null}
-      {action && <ActionButton {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <ActionButton {...action} />
+        </View>
+      )}
     </Surface>
   );
 }
 
 const styles = StyleSheet.create({
   card: { alignItems: "center", padding: SPACE.huge },
+  action: { minWidth: "60%" },
   centred: { textAlign: "center" },
 });

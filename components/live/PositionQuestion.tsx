@@ -27,7 +27,7 @@ export function PositionQuestion({ channels, onOpen }: Props) {
 
   return (
     <Surface style={styles.card}>
-      <Grid columns={2}>
+      <Grid columns={channels.length > 1 ? 2 : 1}>
         {channels.map((channel) => (
           <ChannelTile key={channel.id} channel={channel} onPress={() => onOpen(channel)} />
         ))}
