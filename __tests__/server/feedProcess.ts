@@ -6,8 +6,8 @@ import path from "node:path";
 
 import { scripts } from "@/package.json";
 
-import { scratchFolder } from "../support/scratch";
 import { administer, SERVER_URL } from "./postgres";
+import { scratchFolder } from "../support/scratch";
 
 /** A script's own arguments to Node, so that a signal reaches it and not npm. */
 const argumentsOf = (script) => scripts[script].split(" ").slice(1);
