@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { SPACE } from "@/constants/design";
 import { useFormat } from "@/contexts/FormatContext";
 import type { Series } from "@/domain/measurement/series";
+import { useIsWide } from "@/hooks/useLayout";
 import { seriesLabel } from "@/services/wording/labels";
 
 import { ChoiceTag } from "../base/ChoiceTag";
@@ -16,12 +17,14 @@ interface Props {
 /** Chooses the lines of a graph. */
 export function SeriesTags({ series, keys, toggle }: Props) {
   const format = useFormat();
+  // On a phone the strip runs out to the screen's edges. A tablet may have a column beside it.
+  const bleed = useIsWide() ? 0 : SPACE.large;
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.tags}
+      style={[styles.strip, { marginHorizontal: -bleed }]}
+      contentContainerStyle={[styles.tags, { paddingHorizontal: bleed }]}
     >
       {series.map((one) => (
         <ChoiceTag
@@ -36,6 +39,6 @@ export function SeriesTags({ series, keys, toggle }: Props) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, marginHorizontal: -SPACE.large },
-  tags: { gap: SPACE.small, paddingHorizontal: SPACE.large },
+  strip: { flexGrow: 0 },
+  tags: { gap: SPACE.small },
 });
