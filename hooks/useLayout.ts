@@ -1,9 +1,10 @@
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { BUTTON_HEIGHT, SPACE, TAB_BAR_HEIGHT, TABLET_WIDTH } from "@/constants/design";
 
 export function useIsWide(): boolean {
-  return useSafeAreaFrame().width >= TABLET_WIDTH;
+  return useWindowDimensions().width >= TABLET_WIDTH;
 }
 
 /** How far the floating tab bar's lower and upper edges are from the foot of the screen. */

@@ -1,3 +1,7 @@
+import { Dimensions } from "react-native";
+
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+
 /* Stand-ins for the native halves of libraries. None of our own modules is mocked. */
 
 jest.mock("react-native-keyboard-controller", () =>

@@ -1,8 +1,8 @@
 import { BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { type ReactNode, useEffect } from "react";
-import { BackHandler, Platform, StyleSheet, View } from "react-native";
+import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { READABLE_WIDTH, SPACE } from "@/constants/design";
 import { useFormat } from "@/contexts/FormatContext";
@@ -32,7 +32,7 @@ const TALLEST_SHARE = 0.92;
 export function FloatingSheet({ sheet, title, height, footer, scrolls = true, children }: Props) {
   const { modal, close, onDismiss } = sheet;
   const { t } = useFormat();
-  const frame = useSafeAreaFrame();
+  const frame = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   // Android leaves its navigation bar out of the keyboard's height, so the sheet rises too little.
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
