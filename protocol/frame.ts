@@ -11,7 +11,7 @@ export interface Frame {
   sensorFault: boolean;
 }
 
-export const FRAME_BYTES = 7;
+const FRAME_BYTES = 7;
 export const FRAME_FLAGS = { alarm: 0b01, sensorFault: 0b10 };
 export const QUANTITY_CODES: Record<ChannelQuantity, number> = {
   pressure: 1,
