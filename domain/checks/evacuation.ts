@@ -1,3 +1,5 @@
+import { SECOND_MS } from "@/constants/time";
+import { DECAY_WINDOW_MS } from "@/domain/live/vacuumDecay";
 import { exceeds, extent, slope } from "@/utils/statistics";
 
 import { createHold, type Hold, medianOf, type Shortfall } from "./hold";
@@ -36,7 +38,6 @@ const STRAIGHT_SHARE = 0.9;
 const NOTICEABLE_SHARE = 0.2;
 /** A smaller rise is within a gauge's noise, and has no shape to read. */
 const LEAST_RISE_MICRONS = 20;
-const DECAY_WINDOW_SECONDS = 5 * 60;
 
 function levelsInRange(hold: Hold<EvacuationPoint>): { x: number; y: number }[] {
   const levels = hold.medians().map(({ seconds, microns }) => ({ x: seconds, y: microns }));
@@ -46,7 +47,7 @@ function levelsInRange(hold: Hold<EvacuationPoint>): { x: number; y: number }[] 
 /** Like Live's vacuum decay, but of the hold alone: the pull-down before it would hide any rise. */
 export function decayMicronsPerMinute(hold: Hold<EvacuationPoint>): number | null {
   const recent = levelsInRange(hold).filter(
-    ({ x }) => hold.heldSeconds() - x <= DECAY_WINDOW_SECONDS,
+    ({ x }) => hold.heldSeconds() - x <= DECAY_WINDOW_MS / SECOND_MS,
   );
   return recent.length > 1 ? slope(recent) * 60 : null;
 }

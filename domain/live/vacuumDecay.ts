@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from "@/constants/time";
 import { slope } from "@/utils/statistics";
 
-const WINDOW_MS = 5 * MINUTE_MS;
+export const DECAY_WINDOW_MS = 5 * MINUTE_MS;
 const LEAST_SPAN_MS = 30 * SECOND_MS;
 
 export interface DecayMeter {
@@ -21,7 +21,7 @@ export function createDecayMeter(): DecayMeter {
       const second = Math.floor(at / SECOND_MS);
       if (second === lastSecond) return;
       lastSecond = second;
-      points = [...points.filter(({ x }) => at - x <= WINDOW_MS), { x: at, y: microns }];
+      points = [...points.filter(({ x }) => at - x <= DECAY_WINDOW_MS), { x: at, y: microns }];
       const spanMs = at - (points[0]?.x ?? at);
       rate = spanMs >= LEAST_SPAN_MS ? slope(points) * MINUTE_MS : null;
     },
