@@ -538,7 +538,7 @@ export const en = {
         "Fit the vacuum probe where it still reads the system once the pump is valved off.",
       pullDown: "Pull down below {{limit}}",
       isolateNow: "Below {{limit}}. When you are ready, isolate the pump.",
-      overLimit: "The vacuum has risen over the limit",
+      overLimit: "The pressure has risen over the limit",
       keepWatching: "Let the hold run on to tell moisture from a leak.",
       decay: "Decay, last 5 min",
       rise: "Rise since isolation",
